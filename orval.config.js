@@ -1,0 +1,12 @@
+module.exports = {
+  bleibe: {
+    input: 'server/openapi.yaml',
+    output: {
+      client: 'zod',
+      mode: 'single',
+      target: 'src/api/generated/schemas.js',
+      fileExtension: '.js',
+      override: { zod: { dateTimeOptions: { offset: true } } },
+    },
+  },
+};
