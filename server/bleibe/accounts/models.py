@@ -1,0 +1,79 @@
+from django.contrib.auth.base_user import AbstractBaseUser
+from django.db import models
+from django.db.models import Q
+from django.db.models.functions import Lower
+from django.utils import timezone
+
+from bleibe.core.languages import Language
+
+MAX_DISPLAY_NAME_LENGTH = 80
+MAX_EMAIL_LENGTH = 254
+
+
+def normalize_email(email: str) -> str:
+    return email.strip().lower()
+
+
+class Plan(models.TextChoices):
+    FREE = "free"
+    PLUS = "plus"
+
+
+class User(AbstractBaseUser):
+    # Users sign in with a mailed code.
+    password = None  # type: ignore[assignment]
+    last_login = None  # type: ignore[assignment]
+
+    email = models.EmailField(max_length=MAX_EMAIL_LENGTH, unique=True)
+    display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH, blank=True)
+    language = models.CharField(max_length=2, choices=Language.choices)
+    is_moderator = models.BooleanField(default=False)
+    # `plan` remains PLUS after `plan_expires_at`. Rules read `has_plus`.
+    plan = models.CharField(max_length=4, choices=Plan.choices, default=Plan.FREE)
+    plan_expires_at = models.DateTimeField(null=True, blank=True)
+    letters_used_month = models.PositiveIntegerField(default=0)
+    letters_month_key = models.CharField(max_length=7, blank=True)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    USERNAME_FIELD = "email"
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                name="user_email_is_lowercase", condition=Q(email=Lower("email"))
+            ),
+            models.CheckConstraint(
+                name="user_plus_has_expiry",
+                condition=Q(plan=Plan.FREE) | Q(plan_expires_at__isnull=False),
+            ),
+        ]
+
+    @property
+    def has_plus(self) -> bool:
+        return (
+            self.plan == Plan.PLUS
+            and self.plan_expires_at is not None
+            and self.plan_expires_at > timezone.now()
+        )
+
+
+class SignInCode(models.Model):
+    email = models.EmailField(max_length=MAX_EMAIL_LENGTH)
+    # Becomes the account's language if this code creates the account.
+    language = models.CharField(max_length=2, choices=Language.choices)
+    code_hash = models.CharField(max_length=64)
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    is_used = models.BooleanField(default=False)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        indexes = [models.Index(name="sign_in_code_by_email", fields=["email", "created_at"])]
+
+
+class Session(models.Model):
+    """A token is valid only while its row exists."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sessions")
+    jti = models.CharField(max_length=32, unique=True)
+    created_at = models.DateTimeField(default=timezone.now)
+    expires_at = models.DateTimeField(db_index=True)
