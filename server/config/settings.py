@@ -142,6 +142,7 @@ THROTTLE_RATES = {
     "request_sign_in_code": "30/hour",
     "verify_sign_in_code": "60/hour",
     "report_purchase": "60/hour",
+    "upload_media": "300/hour",
 }
 
 REST_FRAMEWORK: dict[str, Any] = {
@@ -183,6 +184,10 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_BEAT_SCHEDULE_FILENAME = str(DATA_DIRECTORY / "schedule")
 CELERY_BEAT_SCHEDULE = {
+    "delete-unattached-files": {
+        "task": "bleibe.media.tasks.delete_unattached_files",
+        "schedule": crontab(hour=3, minute=45),
+    },
     "send-queued-mail": {
         "task": "bleibe.outbox.tasks.send_queued_mail",
         "schedule": timedelta(seconds=10),

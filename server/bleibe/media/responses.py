@@ -1,0 +1,33 @@
+import mimetypes
+
+from django.http import FileResponse, Http404
+
+from bleibe.media.models import MediaFile, MediaKind
+from bleibe.media.processing import JPEG_MIME
+from bleibe.media.storage import get_file_path, get_storage_path
+
+
+def build_photo_response(*, storage_key: str, variant: str) -> FileResponse:
+    """Serve from the photo directory without a query. A document's key finds nothing there."""
+    path = get_storage_path(media_kind=MediaKind.PHOTO, storage_key=storage_key, variant=variant)
+    try:
+        photo_file = path.open("rb")
+    except FileNotFoundError as error:
+        raise Http404 from error
+    return FileResponse(
+        photo_file,
+        content_type=JPEG_MIME,
+        filename=f"{variant}.jpg",
+        headers={"Cache-Control": "public, max-age=31536000, immutable"},
+    )
+
+
+def build_document_response(media_file: MediaFile) -> FileResponse:
+    """Serve a document to a reader whom the caller has authorised. It must not be cached."""
+    return FileResponse(
+        get_file_path(media_file).open("rb"),
+        content_type=media_file.mime,
+        as_attachment=True,
+        filename=f"document{mimetypes.guess_extension(media_file.mime)}",
+        headers={"Cache-Control": "private, no-store"},
+    )
