@@ -1,0 +1,72 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
+const { version } = require('./package.json');
+const { colors } = require('./src/styles/tokens');
+
+const APPLICATION_ID = 'app.bleibe';
+const PROMPT_DIRECTORY = path.join(__dirname, 'assets/permissionPrompts');
+
+const promptsByLanguage = Object.fromEntries(
+  readdirSync(PROMPT_DIRECTORY).map((fileName) => [
+    path.basename(fileName, '.json'),
+    require(path.join(PROMPT_DIRECTORY, fileName)),
+  ]),
+);
+
+function getRequiredVariable(name) {
+  const value = process.env[name];
+  if (!value) {
+    throw new Error(`Set ${name} to build the app. For development, use "npm run dev".`);
+  }
+  return value;
+}
+
+module.exports = {
+  name: 'Bleibe',
+  slug: 'bleibe',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    Object.entries(promptsByLanguage).map(([language, ios]) => [language, { ios }]),
+  ),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    // The permission plugins below keep these texts instead of their generic ones.
+    infoPlist: { ...promptsByLanguage.en },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // The offline cache holds the applicant's income and letters.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: colors.brand,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    ['expo-image-picker', { microphonePermission: false }],
+    ['expo-localization', { supportedLocales: Object.keys(promptsByLanguage) }],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: colors.brand },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: getRequiredVariable('GOOGLE_MAPS_API_KEY') }],
+  ],
+  extra: { apiUrl: getRequiredVariable('API_URL') },
+};

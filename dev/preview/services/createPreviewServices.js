@@ -1,0 +1,22 @@
+import { unavailableBilling } from '../../../src/services/unavailableBilling';
+import { browserFiles } from './browserFiles';
+import { DatePicker } from './DatePicker';
+import { ImageViewer } from './ImageViewer';
+
+const secureStore = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async (key) => localStorage.removeItem(key),
+};
+
+/** Builds the `services` prop of `App` from browser stand-ins. */
+export function createPreviewServices({ apiUrl }) {
+  return {
+    apiUrl,
+    secureStore,
+    billing: unavailableBilling,
+    files: browserFiles,
+    DatePicker,
+    ImageViewer,
+  };
+}

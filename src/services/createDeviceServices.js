@@ -1,0 +1,17 @@
+import { DatePicker } from './DatePicker';
+import { deviceFiles } from './files/deviceFiles';
+import { ImageViewer } from './ImageViewer';
+import { secureStore } from './secureStore';
+import { unavailableBilling } from './unavailableBilling';
+
+/** Builds the `services` prop of `App` from the phone's native modules. */
+export function createDeviceServices({ apiUrl }) {
+  return {
+    apiUrl,
+    secureStore,
+    billing: unavailableBilling,
+    files: deviceFiles,
+    DatePicker,
+    ImageViewer,
+  };
+}

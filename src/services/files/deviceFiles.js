@@ -1,0 +1,14 @@
+import { File } from 'expo-file-system';
+
+import { createFilePickers } from './createFilePickers';
+import { clearCache, openRemoteFile } from './fileCache';
+
+function readUploadFields({ uri, name, mimeType }) {
+  return { sizeBytes: new File(uri).size, formPart: { uri, name, type: mimeType } };
+}
+
+export const deviceFiles = {
+  ...createFilePickers({ readUploadFields }),
+  openRemoteFile,
+  clearCache,
+};

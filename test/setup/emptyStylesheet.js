@@ -1,0 +1,1 @@
+// Stands in for CSS imports: under Jest, NativeWind passes `className` through as a prop.
