@@ -25,6 +25,12 @@ PURCHASE_VERIFIER = env.str("PURCHASE_VERIFIER", default="")
 if LETTER_MODEL_URL and not LETTER_MODEL_NAME:
     raise ImproperlyConfigured("Set the LETTER_MODEL_NAME environment variable")
 
+# The dotted path of a `bleibe.letters.services.LetterWriter`. Empty means that there is none.
+LETTER_WRITER = "bleibe.letters.model_writer.write_letter" if LETTER_MODEL_URL else ""
+# Bounds the wait for a free slot, the request and its retry together.
+LETTER_MODEL_TIMEOUT_SECONDS = 60
+LETTER_MODEL_CONCURRENCY_LIMIT = env.int("LETTER_MODEL_CONCURRENCY_LIMIT", default=4)
+
 INSTALLED_APPS = [
     "django.contrib.auth",
     "django.contrib.contenttypes",
@@ -142,6 +148,8 @@ THROTTLE_RATES = {
     "request_sign_in_code": "30/hour",
     "verify_sign_in_code": "60/hour",
     "report_purchase": "60/hour",
+    "create_letter": "60/hour",
+    "create_application": "100/hour",
     "upload_media": "300/hour",
 }
 
@@ -170,7 +178,20 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
-        "Language": "bleibe.core.languages.Language",
+        "LanguageEnum": "bleibe.core.languages.Language",
+        "PlanEnum": "bleibe.accounts.models.Plan",
+        "ApplicationAction": "bleibe.applications.state_machine.ApplicationAction",
+        "ApplicationRole": "bleibe.applications.state_machine.ApplicationRole",
+        "ApplicationStatus": "bleibe.applications.models.ApplicationStatus",
+        "ApplicationTargetStatus": "bleibe.applications.serializers.requests.TARGET_STATUSES",
+        "DocumentKind": "bleibe.profiles.models.DocumentKind",
+        "ProfilePart": "bleibe.profiles.completeness.ProfilePart",
+        "HomeType": "bleibe.city_stats.models.HomeType",
+        "PriceVerdict": "bleibe.city_stats.price_rules.PriceVerdict",
+        "DepositRule": "bleibe.city_stats.price_rules.DepositRule",
+        "UtilitiesVerdict": "bleibe.city_stats.price_rules.UtilitiesVerdict",
+        "ListingState": "bleibe.listings.models.ListingState",
+        "ListingAction": "bleibe.listings.transitions.ListingAction",
     },
     "PATH_CONVERTER_OVERRIDES": {"id": str},
     "SERVE_URLCONF": "config.urls",
@@ -181,9 +202,15 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
 CELERY_BROKER_URL = REDIS_URL or "memory://"
 CELERY_TASK_ALWAYS_EAGER = not REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_RESULT_EXPIRES = None
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_BEAT_SCHEDULE_FILENAME = str(DATA_DIRECTORY / "schedule")
+CELERY_BEAT_SYNC_EVERY = 1
 CELERY_BEAT_SCHEDULE = {
+    "close-ended-listings": {
+        "task": "bleibe.applications.tasks.close_ended_listings",
+        "schedule": crontab(hour=0, minute=5),
+    },
     "delete-unattached-files": {
         "task": "bleibe.media.tasks.delete_unattached_files",
         "schedule": crontab(hour=3, minute=45),
@@ -191,6 +218,10 @@ CELERY_BEAT_SCHEDULE = {
     "send-queued-mail": {
         "task": "bleibe.outbox.tasks.send_queued_mail",
         "schedule": timedelta(seconds=10),
+    },
+    "recompute-city-stats": {
+        "task": "bleibe.listings.tasks.recompute_city_stats",
+        "schedule": crontab(hour=2, minute=30),
     },
     "delete-expired-credentials": {
         "task": "bleibe.accounts.tasks.delete_expired_credentials",

@@ -1,0 +1,142 @@
+"""Groups the matches in a viewport into a bounded number of markers and clusters."""
+
+import math
+from collections import defaultdict
+from dataclasses import dataclass
+from typing import NamedTuple
+
+from django.db.models import Avg, Count, QuerySet
+
+from bleibe.city_stats.price_rules import PriceVerdict
+from bleibe.geography.points import GRID_LAT_STEP, GRID_LNG_STEP, BoundingBox
+from bleibe.listings.models import Listing
+from bleibe.listings.selectors.cards import get_price_verdicts
+from bleibe.listings.selectors.filters import SearchFilters, build_box_condition, filter_listings
+from bleibe.listings.selectors.search import load_published_listings
+
+# A viewport holds between this many cells per axis and half as many.
+MAX_CELLS_PER_AXIS = 8
+# Taller viewports group by city, which an index delivers in order; grid points would be too many.
+MAX_POINT_GROUPING_LAT_SPAN = 1.0
+CITY_RADIUS_DEGREES = 0.12
+MAX_MARKER_LISTING_IDS = 20
+
+
+class ListingGroup(NamedTuple):
+    lat: float
+    lng: float
+    listing_count: int
+
+
+@dataclass(frozen=True)
+class Marker:
+    """The matches that share one point, represented by the cheapest."""
+
+    listing: Listing
+    verdict: PriceVerdict
+    count: int
+    listing_ids: list[int]
+
+
+@dataclass(frozen=True)
+class Cluster:
+    lat: float
+    lng: float
+    count: int
+    bounds: BoundingBox
+
+
+@dataclass(frozen=True)
+class MapContent:
+    markers: list[Marker]
+    clusters: list[Cluster]
+    total_count: int
+
+
+def build_map(*, filters: SearchFilters, viewport: BoundingBox) -> MapContent:
+    matches = filter_listings(filters)
+    groups_by_city = viewport.north - viewport.south > MAX_POINT_GROUPING_LAT_SPAN
+    visible_matches = matches.filter(build_box_condition(viewport))
+    groups = _group_by_city(visible_matches) if groups_by_city else _group_by_point(visible_matches)
+
+    marker_groups = []
+    clusters = []
+    for cell in _assign_to_cells(groups, viewport):
+        if len(cell) == 1 and (cell[0].listing_count == 1 or not groups_by_city):
+            marker_groups.append(cell[0])
+        else:
+            padding = CITY_RADIUS_DEGREES if groups_by_city else GRID_LAT_STEP
+            clusters.append(_build_cluster(cell, padding=padding))
+    return MapContent(
+        markers=_build_markers(matches, marker_groups),
+        clusters=clusters,
+        total_count=sum(group.listing_count for group in groups),
+    )
+
+
+def _group_by_point(listings: QuerySet[Listing]) -> list[ListingGroup]:
+    rows = listings.values_list("approximate_lat", "approximate_lng").annotate(Count("id"))
+    return [ListingGroup(*row) for row in rows]
+
+
+def _group_by_city(listings: QuerySet[Listing]) -> list[ListingGroup]:
+    rows = listings.values_list("city_id").annotate(
+        Avg("approximate_lat"), Avg("approximate_lng"), Count("id")
+    )
+    return [ListingGroup(*row[1:]) for row in rows]
+
+
+def _assign_to_cells(groups: list[ListingGroup], viewport: BoundingBox) -> list[list[ListingGroup]]:
+    lat_step = _get_cell_size(viewport.north - viewport.south, min_size=GRID_LAT_STEP / 2)
+    lng_step = _get_cell_size(viewport.east - viewport.west, min_size=GRID_LNG_STEP / 2)
+    cells = defaultdict(list)
+    for group in groups:
+        cells[group.lat // lat_step, group.lng // lng_step].append(group)
+    return list(cells.values())
+
+
+def _get_cell_size(span: float, *, min_size: float) -> float:
+    """Return a power of two, so that the cells stay in place while the user pans."""
+    return math.pow(2, math.ceil(math.log2(max(span / MAX_CELLS_PER_AXIS, min_size))))
+
+
+def _build_cluster(groups: list[ListingGroup], *, padding: float) -> Cluster:
+    count = sum(group.listing_count for group in groups)
+    lats = [group.lat for group in groups]
+    lngs = [group.lng for group in groups]
+    return Cluster(
+        lat=round(sum(group.lat * group.listing_count for group in groups) / count, 4),
+        lng=round(sum(group.lng * group.listing_count for group in groups) / count, 4),
+        count=count,
+        bounds=BoundingBox(
+            south=round(min(lats) - padding, 4),
+            west=round(min(lngs) - padding, 4),
+            north=round(max(lats) + padding, 4),
+            east=round(max(lngs) + padding, 4),
+        ),
+    )
+
+
+def _build_markers(matches: QuerySet[Listing], groups: list[ListingGroup]) -> list[Marker]:
+    points = {(group.lat, group.lng) for group in groups}
+    rows = matches.filter(
+        approximate_lat__in={lat for lat, _ in points},
+        approximate_lng__in={lng for _, lng in points},
+    ).values_list("warm_rent_cents", "id", "approximate_lat", "approximate_lng")
+    ids_by_point = defaultdict(list)
+    for _, listing_id, lat, lng in sorted(rows):
+        if (lat, lng) in points:
+            ids_by_point[lat, lng].append(listing_id)
+
+    ids_by_cheapest_id = {listing_ids[0]: listing_ids for listing_ids in ids_by_point.values()}
+    listings = load_published_listings(list(ids_by_cheapest_id))
+    verdicts = get_price_verdicts(listings)
+    return [
+        Marker(
+            listing=listing,
+            verdict=verdicts[listing.pk],
+            count=len(ids_by_cheapest_id[listing.pk]),
+            listing_ids=ids_by_cheapest_id[listing.pk][:MAX_MARKER_LISTING_IDS],
+        )
+        for listing in listings
+    ]

@@ -1,0 +1,63 @@
+from django.db import transaction
+
+from bleibe.accounts.models import User
+from bleibe.core.catalogs import load_catalog
+from bleibe.listings.errors import RevisionConflictError
+from bleibe.listings.models import Listing
+from bleibe.listings.services.lifecycle import mark_listing_published, mark_listing_rejected
+from bleibe.moderation.errors import OwnListingDecisionError
+from bleibe.moderation.models import Decision, Outcome
+from bleibe.outbox.services import queue_mail
+from bleibe.realtime.events import publish_event
+
+
+@transaction.atomic
+def approve_listing(*, listing: Listing, moderator: User, revision: int) -> None:
+    _require_decidable(listing=listing, moderator=moderator, revision=revision)
+    mark_listing_published(listing=listing)
+    _notify_owner(_record_decision(listing=listing, moderator=moderator, outcome=Outcome.APPROVED))
+
+
+@transaction.atomic
+def reject_listing(*, listing: Listing, moderator: User, revision: int, reason: str) -> None:
+    _require_decidable(listing=listing, moderator=moderator, revision=revision)
+    mark_listing_rejected(listing=listing, reason=reason)
+    _notify_owner(_record_decision(listing=listing, moderator=moderator, outcome=Outcome.REJECTED))
+
+
+def _require_decidable(*, listing: Listing, moderator: User, revision: int) -> None:
+    if listing.owner_id == moderator.pk:
+        raise OwnListingDecisionError
+    if listing.revision != revision:
+        raise RevisionConflictError
+
+
+def _record_decision(*, listing: Listing, moderator: User, outcome: Outcome) -> Decision:
+    photo_ids = list(listing.photos.values_list("file_id", flat=True))
+    return Decision.objects.create(
+        listing=listing,
+        moderator=moderator,
+        revision=listing.revision,
+        outcome=outcome,
+        reason=listing.reject_reason,
+        content=listing.get_content() | {"photo_ids": photo_ids},
+    )
+
+
+def _notify_owner(decision: Decision) -> None:
+    listing = decision.listing
+    catalog = load_catalog("moderation", listing.owner.language)
+    city_name = listing.city.name if listing.city else ""
+    values = {
+        "address": f"{listing.street}, {listing.postcode} {city_name}",
+        "reason": decision.reason,
+    }
+    queue_mail(
+        user_id=listing.owner_id,
+        subject=catalog.format_text(f"{decision.outcome}_subject"),
+        body=catalog.format_text(f"{decision.outcome}_body", **values),
+    )
+    publish_event(
+        user_ids=[listing.owner_id],
+        event={"type": "listing.state", "id": str(listing.pk), "state": str(listing.state)},
+    )
