@@ -14,14 +14,6 @@ const promptsByLanguage = Object.fromEntries(
   ]),
 );
 
-function getRequiredVariable(name) {
-  const value = process.env[name];
-  if (!value) {
-    throw new Error(`Set ${name} to build the app. For development, use "npm run dev".`);
-  }
-  return value;
-}
-
 module.exports = {
   name: 'Bleibe',
   slug: 'bleibe',
@@ -66,7 +58,7 @@ module.exports = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: colors.brand },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: getRequiredVariable('GOOGLE_MAPS_API_KEY') }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
   ],
-  extra: { apiUrl: getRequiredVariable('API_URL') },
+  extra: { apiUrl: process.env.API_URL },
 };

@@ -37,7 +37,7 @@ const environmentBranches = {
 };
 
 const TEXT_PROP_PATTERN =
-  /^(alt|description|hint|label|message|placeholder|subtitle|text|title|aria-label|\w+(Hint|Label|Message|Text|Title))$/;
+  /^(alt|description|footer|header|hint|label|message|placeholder|subtitle|text|title|aria-label|render\w+|\w+(Component|Hint|Label|Message|Text|Title))$/;
 
 const JEST_FILES = ['**/*.test.js', 'test/**'];
 
@@ -65,7 +65,7 @@ module.exports = defineConfig([
         {
           mode: 'jsx-only',
           'jsx-attributes': { include: [TEXT_PROP_PATTERN] },
-          callees: { exclude: ['.*'] },
+          callees: { include: ['map'] },
         },
       ],
       'import/no-restricted-paths': ['error', { zones: importZones }],

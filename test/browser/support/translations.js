@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { createInstance } from 'i18next';
 
+import { isolateText, markDirection } from '../../../src/i18n/bidi.js';
 import { REPOSITORY_ROOT } from './paths.js';
 
 /** Returns a `t` that reads the app's own strings in `language`, and throws on an unknown key. */
@@ -12,10 +13,10 @@ export function createTranslator(language = 'en') {
   i18n.init({
     lng: language,
     resources: { [language]: { translation: JSON.parse(readFileSync(localePath, 'utf8')) } },
-    interpolation: { escapeValue: false },
+    interpolation: { escape: (value) => isolateText(value, i18n.dir()) },
     parseMissingKeyHandler(key) {
       throw new Error(`${language}.json has no key "${key}".`);
     },
   });
-  return i18n.t;
+  return (key, values) => markDirection(i18n.t(key, values), i18n.dir());
 }
