@@ -4,6 +4,7 @@ from rest_framework.test import APIClient
 
 from bleibe.accounts.sessions import create_session
 from bleibe.accounts.tests.factories import UserFactory
+from bleibe.core.tests.smtp import SmtpServer
 
 
 @pytest.fixture(autouse=True)
@@ -55,3 +56,15 @@ def published_events(monkeypatch):
 
     monkeypatch.setattr("channels.layers.InMemoryChannelLayer.group_send", record_event)
     return events
+
+
+@pytest.fixture
+def smtp_server(settings):
+    """Deliver mail over real SMTP to a server on loopback."""
+    server = SmtpServer()
+    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
+    settings.EMAIL_HOST = "127.0.0.1"
+    settings.EMAIL_PORT = server.port
+    server.start()
+    yield server
+    server.stop()

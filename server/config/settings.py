@@ -5,25 +5,20 @@ from pathlib import Path
 from typing import Any
 
 import django_stubs_ext
-import environ
 from celery.schedules import crontab
-from django.core.exceptions import ImproperlyConfigured
+
+from config.environment import env, get_required_value
 
 # Makes Django's and DRF's generic classes subscriptable at run time.
 django_stubs_ext.monkeypatch()
 
-env = environ.Env()
-
-SECRET_KEY = env.str("SECRET_KEY")
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
-DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY")).resolve()
+SECRET_KEY = get_required_value("SECRET_KEY")
+ALLOWED_HOSTS = [host.strip() for host in get_required_value("ALLOWED_HOSTS").split(",")]
+DATA_DIRECTORY = Path(get_required_value("DATA_DIRECTORY")).resolve()
 REDIS_URL = env.str("REDIS_URL", default="")
 LETTER_MODEL_URL = env.str("LETTER_MODEL_URL", default="")
-LETTER_MODEL_NAME = env.str("LETTER_MODEL_NAME", default="")
+LETTER_MODEL_NAME = get_required_value("LETTER_MODEL_NAME") if LETTER_MODEL_URL else ""
 PURCHASE_VERIFIER = env.str("PURCHASE_VERIFIER", default="")
-
-if LETTER_MODEL_URL and not LETTER_MODEL_NAME:
-    raise ImproperlyConfigured("Set the LETTER_MODEL_NAME environment variable")
 
 # The dotted path of a `bleibe.letters.services.LetterWriter`. Empty means that there is none.
 LETTER_WRITER = "bleibe.letters.model_writer.write_letter" if LETTER_MODEL_URL else ""
@@ -131,9 +126,9 @@ MAX_BODY_BYTES_BY_PATH = {"/media": 11 * 1024 * 1024}
 
 # Mail
 
-vars().update(env.email_url("EMAIL_URL"))
+vars().update(env.email_url_config(get_required_value("EMAIL_URL")))
 EMAIL_TIMEOUT = 10
-DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+DEFAULT_FROM_EMAIL = get_required_value("DEFAULT_FROM_EMAIL")
 
 # Accounts
 

@@ -5,7 +5,7 @@ from django.core.cache import cache
 from django.core.mail import EmailMessage, get_connection
 from django.core.mail.backends.base import BaseEmailBackend
 
-from config import settings as production
+from config.environment import env
 
 CODE_PATTERN = re.compile(r"^[0-9]{6}$", re.MULTILINE)
 CODE_CACHE_SECONDS = 600
@@ -18,7 +18,7 @@ class CodeRecordingBackend(BaseEmailBackend):
         for message in email_messages:
             if match := CODE_PATTERN.search(str(message.body)):
                 cache.set(_get_cache_key(message.to[0]), match.group(), CODE_CACHE_SECONDS)
-        connection = get_connection(production.env.email_url("EMAIL_URL")["EMAIL_BACKEND"])
+        connection = get_connection(env.email_url("EMAIL_URL")["EMAIL_BACKEND"])
         return int(connection.send_messages(email_messages))
 
 

@@ -22,6 +22,7 @@ CORS_ALLOW_ALL_ORIGINS = True
 CORS_EXPOSE_HEADERS = ["Retry-After"]
 
 EMAIL_BACKEND = "dev.mail.CodeRecordingBackend"
+LETTER_WRITER = production.LETTER_WRITER or "dev.fixed_letter.write_fixed_letter"
 
 SIGN_IN_CODES_PER_ADDRESS_PER_HOUR = 10_000
 REST_FRAMEWORK = {

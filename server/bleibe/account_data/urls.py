@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from bleibe.account_data.views import AccountView, SignOutView
+
+urlpatterns = [
+    path("account", AccountView.as_view()),
+    path("auth/sign-out", SignOutView.as_view()),
+]

@@ -59,7 +59,7 @@ class User(AbstractBaseUser):
 
 class SignInCode(models.Model):
     email = models.EmailField(max_length=MAX_EMAIL_LENGTH)
-    # Becomes the account's language if this code creates the account.
+    # The language chosen on the sign-in screen, which becomes the account's.
     language = models.CharField(max_length=2, choices=Language.choices)
     code_hash = models.CharField(max_length=64)
     attempt_count = models.PositiveSmallIntegerField(default=0)

@@ -16,6 +16,10 @@ def get_photo_limit(user: User) -> int:
     return PLUS_PHOTO_LIMIT if user.has_plus else FREE_PHOTO_LIMIT
 
 
+def get_monthly_letter_limit(user: User) -> int | None:
+    return None if user.has_plus else FREE_LETTERS_PER_MONTH
+
+
 def get_current_month_key() -> str:
     """Return the quota month as YYYY-MM."""
     return timezone.now().astimezone(QUOTA_TIME_ZONE).strftime("%Y-%m")

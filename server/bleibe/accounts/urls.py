@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from bleibe.accounts.views import RequestCodeView, VerifyCodeView
+
+urlpatterns = [
+    path("auth/request-code", RequestCodeView.as_view()),
+    path("auth/verify", VerifyCodeView.as_view()),
+]

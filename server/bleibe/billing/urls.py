@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from bleibe.billing.views import PurchasesView
+
+urlpatterns = [path("billing/purchases", PurchasesView.as_view())]

@@ -1,0 +1,22 @@
+import os
+
+from django.core.asgi import get_asgi_application
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+
+# This call loads the Django apps, which the imports below require.
+django_application = get_asgi_application()
+
+from channels.routing import ProtocolTypeRouter  # noqa: E402
+
+from bleibe.core.body_limit import BodyLimitMiddleware  # noqa: E402
+from bleibe.realtime.routing import websocket_router  # noqa: E402
+from config.scheduler import handle_lifespan  # noqa: E402
+
+application = ProtocolTypeRouter(
+    {
+        "http": BodyLimitMiddleware(django_application),
+        "websocket": websocket_router,
+        "lifespan": handle_lifespan,
+    }
+)
