@@ -3,6 +3,67 @@ info:
   title: Bleibe API
   version: 1.0.0
 paths:
+  /account:
+    get:
+      operationId: getAccount
+      tags:
+      - account
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateAccount
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAccountInputRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteAccount
+      description: Deletes the account with its rows and files, and anonymises its
+        applications.
+      tags:
+      - account
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /account/listings:
     get:
       operationId: listOwnListings
@@ -213,6 +274,24 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      description: Revokes this session and closes its WebSocket. Other devices stay
+        signed in.
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/verify:
     post:
       operationId: verifySignInCode
@@ -356,6 +435,105 @@ paths:
               schema:
                 $ref: '#/components/schemas/CityStats'
           description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /commute-places:
+    get:
+      operationId: listCommutePlaces
+      description: Lists all of the user's places, in one page. Places outlast a Plus
+        subscription.
+      tags:
+      - commute-places
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommutePlacePage'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createCommutePlace
+      tags:
+      - commute-places
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommutePlaceInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommutePlace'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /commute-places/{place_id}:
+    patch:
+      operationId: updateCommutePlace
+      parameters:
+      - in: path
+        name: place_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - commute-places
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCommutePlaceInputRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommutePlace'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteCommutePlace
+      parameters:
+      - in: path
+        name: place_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - commute-places
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: A refusal or a failure.
           content:
@@ -839,8 +1017,40 @@ paths:
       security:
       - sessionToken: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /listings/{listing_id}/commute:
+    get:
+      operationId: listCommutes
+      description: Estimates the commute to each of the user's places. Answers 402
+        without Plus.
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - listings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommutePage'
+          description: ''
         default:
           description: A refusal or a failure.
           content:
@@ -1376,7 +1586,7 @@ components:
           nullable: true
           readOnly: true
         language:
-          $ref: '#/components/schemas/Language'
+          $ref: '#/components/schemas/LanguageEnum'
         isModerator:
           type: boolean
         plan:
@@ -1726,6 +1936,9 @@ components:
           $ref: '#/components/schemas/CountryEnum'
         city:
           type: string
+        localizedCity:
+          type: string
+          readOnly: true
         postcode:
           type: string
         district:
@@ -1779,6 +1992,7 @@ components:
       - coverPhoto
       - currency
       - district
+      - localizedCity
       - postcode
       - rooms
       - street
@@ -1927,10 +2141,123 @@ components:
           minLength: 1
           maxLength: 254
         language:
-          $ref: '#/components/schemas/Language'
+          $ref: '#/components/schemas/LanguageEnum'
       required:
       - email
       - language
+    Commute:
+      type: object
+      properties:
+        place:
+          $ref: '#/components/schemas/CommutePlace'
+        distanceKm:
+          type: number
+          format: double
+          description: In a straight line.
+        minutes:
+          type: integer
+          nullable: true
+          description: An estimate; null beyond 40 km.
+      required:
+      - distanceKm
+      - minutes
+      - place
+    CommutePage:
+      type: object
+      description: The base class of a list's response. A subclass declares `results`
+        and any further key.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Commute'
+      required:
+      - nextCursor
+      - results
+    CommutePlace:
+      type: object
+      description: '`country` and `postcode` are null for a place that was set with
+        a map pin.'
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        label:
+          type: string
+        mode:
+          $ref: '#/components/schemas/TravelMode'
+        country:
+          allOf:
+          - $ref: '#/components/schemas/CountryEnum'
+          nullable: true
+        postcode:
+          type: string
+          nullable: true
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+      required:
+      - country
+      - id
+      - label
+      - lat
+      - lng
+      - mode
+      - postcode
+    CommutePlaceInputRequest:
+      type: object
+      description: The location is `country` with `postcode`, or `lat` with `lng`.
+        A point takes precedence.
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 40
+        mode:
+          $ref: '#/components/schemas/TravelMode'
+        country:
+          $ref: '#/components/schemas/CountryEnum'
+        postcode:
+          type: string
+          minLength: 1
+          maxLength: 20
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - label
+      - mode
+    CommutePlacePage:
+      type: object
+      description: The base class of a list's response. A subclass declares `results`
+        and any further key.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CommutePlace'
+        maxPlaceCount:
+          type: integer
+      required:
+      - maxPlaceCount
+      - nextCursor
+      - results
     CountryEnum:
       enum:
       - DE
@@ -2260,7 +2587,7 @@ components:
       - counts
       - nextCursor
       - results
-    Language:
+    LanguageEnum:
       enum:
       - de
       - en
@@ -2854,7 +3181,7 @@ components:
         fileRef:
           type: string
         mediaKind:
-          $ref: '#/components/schemas/MediaKindEnum'
+          $ref: '#/components/schemas/MediaKind'
         mime:
           type: string
         sizeBytes:
@@ -2870,7 +3197,7 @@ components:
       - mime
       - photo
       - sizeBytes
-    MediaKindEnum:
+    MediaKind:
       enum:
       - photo
       - document
@@ -3102,6 +3429,15 @@ components:
       - counts
       - nextCursor
       - results
+    PatchedAccountInputRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 80
+        language:
+          $ref: '#/components/schemas/LanguageEnum'
     PatchedApplicationUpdateRequest:
       type: object
       description: Either `status`, with an optional `listerNote`, or the seeker's
@@ -3119,6 +3455,33 @@ components:
             type: string
             pattern: ^[0-9]{1,18}$
           maxItems: 30
+    PatchedCommutePlaceInputRequest:
+      type: object
+      description: The location is `country` with `postcode`, or `lat` with `lng`.
+        A point takes precedence.
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 40
+        mode:
+          $ref: '#/components/schemas/TravelMode'
+        country:
+          $ref: '#/components/schemas/CountryEnum'
+        postcode:
+          type: string
+          minLength: 1
+          maxLength: 20
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
     PatchedListingInputRequest:
       type: object
       description: |-
@@ -3654,6 +4017,13 @@ components:
       - isCausedByClosing
       - listerNote
       - status
+    TravelMode:
+      enum:
+      - transit
+      - bike
+      - car
+      - walk
+      type: string
     UploadRequest:
       type: object
       properties:
@@ -3662,7 +4032,7 @@ components:
           format: binary
           description: A JPEG, or for a document also a PDF, of up to 10 MB.
         mediaKind:
-          $ref: '#/components/schemas/MediaKindEnum'
+          $ref: '#/components/schemas/MediaKind'
       required:
       - file
       - mediaKind

@@ -186,6 +186,8 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "DepositRule": "bleibe.city_stats.price_rules.DepositRule",
         "UtilitiesVerdict": "bleibe.city_stats.price_rules.UtilitiesVerdict",
         "ListingState": "bleibe.listings.models.ListingState",
+        "MediaKind": "bleibe.media.models.MediaKind",
+        "TravelMode": "bleibe.commute.models.TravelMode",
         "ListingAction": "bleibe.listings.transitions.ListingAction",
     },
     "PATH_CONVERTER_OVERRIDES": {"id": str},

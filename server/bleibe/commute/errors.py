@@ -1,0 +1,8 @@
+from bleibe.commute.models import MAX_PLACE_COUNT
+from bleibe.core.errors import ApiError
+
+
+class CommutePlaceLimitError(ApiError):
+    status_code = 409
+    code = "commute_place_limit"
+    message = f"An account can have at most {MAX_PLACE_COUNT} commute places."
