@@ -14,6 +14,7 @@ from bleibe.geography.countries import Country
 from bleibe.geography.name_keys import build_name_key
 from bleibe.geography.places import PLACE_TABLE_PATH
 from bleibe.geography.points import calculate_distance_km
+from scripts.place_table.corrections import MISMATCHED_VILLAGES
 from scripts.place_table.gazetteer import (
     TOWN_RADIUS_KM,
     GazetteerEntry,
@@ -39,7 +40,7 @@ def group_rows_by_city(rows: list[PostalRow]) -> list[CityRows]:
     villages_by_name: dict[tuple[str, str], list[CityRows]] = defaultdict(list)
     for row in rows:
         entry = find_gazetteer_entry(country=row.country, name=row.city_name, point=row.point)
-        if entry:
+        if entry and (row.postcode, row.city_name) not in MISMATCHED_VILLAGES:
             city = cities_by_entry.setdefault(entry, CityRows(entry))
         else:
             city = get_or_add_village(row, villages_by_name[row.country, row.city_name])
@@ -78,7 +79,8 @@ def build_places(rows: list[PostalRow]) -> list[list[str | float | None]]:
     for postcode, postcode_rows in rows_by_postcode.items():
         districts = {row.district for row in postcode_rows if row.district}
         district = districts.pop() if len(districts) == 1 else None
-        places.append([postcode, district, *calculate_center(postcode_rows)])
+        located_rows = [row for row in postcode_rows if row.accuracy] or postcode_rows
+        places.append([postcode, district, *calculate_center(located_rows)])
     return places
 
 
