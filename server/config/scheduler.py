@@ -37,7 +37,7 @@ async def handle_lifespan(
 
 async def run_schedule(shutdown_event: asyncio.Event) -> None:
     # The context gives the scheduler a thread of its own, so a long task delays no request.
-    async with ThreadSensitiveContext():  # type: ignore[no-untyped-call]
+    async with ThreadSensitiveContext():
         scheduler = await sync_to_async(create_scheduler)()
         while not shutdown_event.is_set():
             delay_seconds = await database_sync_to_async(_run_due_task)(scheduler)

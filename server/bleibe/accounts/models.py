@@ -22,7 +22,7 @@ class Plan(models.TextChoices):
 class User(AbstractBaseUser):
     # Users sign in with a mailed code.
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
 
     email = models.EmailField(max_length=MAX_EMAIL_LENGTH, unique=True)
     display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH, blank=True)

@@ -1,15 +1,15 @@
 import json
-from collections.abc import Awaitable, Callable, Mapping
-from typing import Any
 
+from asgiref.typing import (
+    ASGI3Application,
+    ASGIReceiveCallable,
+    ASGIReceiveEvent,
+    ASGISendCallable,
+    HTTPScope,
+)
 from django.conf import settings
 
 from bleibe.core.errors import BodyTooLargeError
-
-Message = Mapping[str, Any]
-Receive = Callable[[], Awaitable[Message]]
-Send = Callable[[Message], Awaitable[None]]
-Application = Callable[[dict[str, Any], Receive, Send], Awaitable[None]]
 
 
 class BodyLimitMiddleware:
@@ -18,10 +18,12 @@ class BodyLimitMiddleware:
     Django writes the whole body to disk before any of its own limits or authentication apply.
     """
 
-    def __init__(self, application: Application) -> None:
+    def __init__(self, application: ASGI3Application) -> None:
         self.application = application
 
-    async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
+    async def __call__(
+        self, scope: HTTPScope, receive: ASGIReceiveCallable, send: ASGISendCallable
+    ) -> None:
         max_bytes = settings.MAX_BODY_BYTES_BY_PATH.get(scope["path"], settings.MAX_BODY_BYTES)
         if int(dict(scope["headers"]).get(b"content-length", 0)) > max_bytes:
             await _send_refusal(send, max_bytes)
@@ -30,20 +32,28 @@ class BodyLimitMiddleware:
         received_bytes = 0
 
         # A chunked body declares no length, so it is counted as it arrives.
-        async def receive_within_limit() -> Message:
+        async def receive_within_limit() -> ASGIReceiveEvent:
             nonlocal received_bytes
             message = await receive()
-            received_bytes += len(message.get("body", b""))
-            if received_bytes <= max_bytes:
-                return message
-            await _send_refusal(send, max_bytes)
-            return {"type": "http.disconnect"}
+            if message["type"] == "http.request":
+                received_bytes += len(message.get("body", b""))
+                if received_bytes > max_bytes:
+                    await _send_refusal(send, max_bytes)
+                    return {"type": "http.disconnect"}
+            return message
 
         await self.application(scope, receive_within_limit, send)
 
 
-async def _send_refusal(send: Send, max_bytes: int) -> None:
+async def _send_refusal(send: ASGISendCallable, max_bytes: int) -> None:
     error = BodyTooLargeError(f"The request body exceeds {max_bytes} bytes.")
-    headers = [(b"content-type", b"application/json")]
-    await send({"type": "http.response.start", "status": error.status_code, "headers": headers})
-    await send({"type": "http.response.body", "body": json.dumps(error.get_body()).encode()})
+    await send(
+        {
+            "type": "http.response.start",
+            "status": error.status_code,
+            "headers": [(b"content-type", b"application/json")],
+            "trailers": False,
+        }
+    )
+    body = json.dumps(error.get_body()).encode()
+    await send({"type": "http.response.body", "body": body, "more_body": False})

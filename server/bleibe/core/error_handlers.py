@@ -50,7 +50,7 @@ def _convert_exception(exception: Exception) -> errors.ApiError | None:
         case exceptions.ValidationError(detail=detail):
             details = detail if isinstance(detail, dict) else {"nonFieldErrors": detail}
             return errors.InvalidInputError(
-                field_errors={name: _get_first_error(value) for name, value in details.items()}
+                field_errors={str(name): _get_first_error(value) for name, value in details.items()}
             )
         case exceptions.NotAuthenticated() | exceptions.AuthenticationFailed():
             return errors.UnauthenticatedError()

@@ -1,5 +1,4 @@
 import re
-from collections.abc import Mapping
 from decimal import Decimal
 from typing import Any
 
@@ -50,7 +49,7 @@ class ErrorSerializer(serializers.Serializer[Any]):
 
 def validate_input(
     serializer_class: type[serializers.Serializer[Any]],
-    data: Mapping[str, Any],
+    data: object,
     *,
     partial: bool = False,
 ) -> dict[str, Any]:

@@ -1,0 +1,137 @@
+import pytest
+from django.apps import apps
+from django.db import models
+
+from bleibe.accounts.models import User
+from bleibe.accounts.tests.factories import UserFactory
+from bleibe.accounts.tests.sign_in_steps import obtain_code, request_code, verify_code
+from bleibe.applications.tests.factories import ApplicationFactory
+from bleibe.listings.tests.factories import ListingFactory
+from bleibe.media.tests.factories import DocumentFileFactory
+from bleibe.outbox.services import queue_mail, send_due_mail
+from bleibe.profiles.tests.factories import SeekerFactory
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture
+def delete_account(create_client, django_capture_on_commit_callbacks):
+    def delete(user):
+        with django_capture_on_commit_callbacks(execute=True):
+            assert create_client(user).delete("/account").status_code == 204
+
+    return delete
+
+
+def get_nonempty_model_labels():
+    return {
+        model._meta.label
+        for model in apps.get_models(include_auto_created=True)
+        if model.__module__.startswith("bleibe.") and model.objects.exists()
+    }
+
+
+def dump_database():
+    return str([list(model.objects.values_list()) for model in apps.get_models()])
+
+
+def list_stored_files(settings):
+    return [path for path in settings.MEDIA_ROOT.rglob("*") if path.is_file()]
+
+
+def test_deletion_leaves_no_row(create_client, delete_account):
+    user = SeekerFactory()
+    client = create_client(user)
+    client.put(f"/saved-listings/{ListingFactory(owner=user).pk}")
+    ListingFactory(owner=user, draft=True)
+    queue_mail(user_id=user.pk, subject="Subject", body="Body")
+    request_code(client, user.email)
+
+    delete_account(user)
+
+    assert get_nonempty_model_labels() == set()
+
+
+def test_deletion_removes_only_the_files_of_that_user(settings, delete_account):
+    DocumentFileFactory()
+    other_files = list_stored_files(settings)
+    user = SeekerFactory()
+    DocumentFileFactory(owner=user)
+    assert len(list_stored_files(settings)) == 4
+
+    delete_account(user)
+
+    assert list_stored_files(settings) == other_files
+
+
+def test_deletion_revokes_the_sessions_of_other_devices(user, user_client, delete_account):
+    delete_account(user)
+
+    assert user_client.get("/account").status_code == 401
+
+
+def test_signing_in_after_deletion_starts_an_empty_account(api_client, user, delete_account):
+    delete_account(user)
+
+    response = verify_code(api_client, obtain_code(api_client, user.email), user.email)
+
+    assert response.json()["user"]["displayName"] is None
+
+
+def test_lister_keeps_the_status_of_a_deleted_seekers_application(create_client, delete_account):
+    application = ApplicationFactory(status="invited")
+
+    delete_account(application.seeker)
+
+    response = create_client(application.listing.owner).get(f"/applications/{application.pk}")
+    assert response.json()["status"] == "invited"
+
+
+def test_no_table_names_a_deleted_seeker(create_client, delete_account):
+    seeker = SeekerFactory(display_name="Olena Kovalenko", answers__occupation="Midwife")
+    lister = UserFactory(display_name="Jonas Weber")
+    application = ApplicationFactory(seeker=seeker, listing=ListingFactory(owner=lister))
+    create_client(lister).patch(
+        f"/applications/{application.pk}",
+        {"status": "invited", "listerNote": "Hallo Frau Kovalenko"},
+    )
+    personal_values = ["Kovalenko", "Midwife", seeker.email]
+    assert all(value in dump_database() for value in personal_values)
+
+    delete_account(seeker)
+
+    assert [value for value in personal_values if value in dump_database()] == []
+
+
+def test_applicant_keeps_the_application_to_a_deleted_lister_as_declined(
+    create_client, delete_account
+):
+    application = ApplicationFactory()
+
+    delete_account(application.listing.owner)
+
+    response = create_client(application.seeker).get(f"/applications/{application.pk}")
+    assert response.json()["status"] == "declined"
+
+
+def test_no_table_names_a_deleted_lister(delete_account):
+    lister = UserFactory(display_name="Jonas Weber")
+    ApplicationFactory(listing=ListingFactory(owner=lister, street="Weserstraße 12"))
+
+    delete_account(lister)
+    # The applicant's decline mail holds the address until it is sent.
+    send_due_mail()
+
+    personal_values = ["Weber", "Weserstraße", lister.email]
+    assert [value for value in personal_values if value in dump_database()] == []
+
+
+def test_only_listed_relations_outlive_their_user():
+    """A new relation that does not cascade needs its own step in `delete_account`."""
+    surviving_fields = {
+        str(relation.field)
+        for relation in User._meta.get_fields(include_hidden=True)
+        if isinstance(relation, models.ManyToOneRel) and relation.on_delete is not models.CASCADE
+    }
+
+    assert surviving_fields == {"applications.Application.seeker", "moderation.Decision.moderator"}

@@ -1,0 +1,133 @@
+"""The roles of the permission table, and the values of its placeholders."""
+
+import io
+import json
+
+import pytest
+from django.core.files.uploadedfile import SimpleUploadedFile
+from PIL import Image
+
+from bleibe.accounts.tests.sign_in_steps import EMAIL, obtain_code
+from bleibe.applications.tests.factories import LETTER, ApplicationFactory
+from bleibe.commute.models import CommutePlace
+from bleibe.listings.tests.factories import ListingFactory
+from bleibe.media.services import create_media_file
+from bleibe.media.tests.factories import PDF_CONTENT, DocumentFileFactory, PhotoFileFactory
+from bleibe.profiles.tests.factories import SeekerFactory
+
+
+@pytest.fixture(autouse=True)
+def _configure_fakes(db, settings):
+    settings.LETTER_WRITER = "dev.fixed_letter.write_fixed_letter"
+    settings.PURCHASE_VERIFIER = "dev.purchases.verify_fake_purchase"
+
+
+# Every role has a complete profile, so that only its relation to the object decides.
+
+
+@pytest.fixture
+def stranger():
+    return SeekerFactory()
+
+
+@pytest.fixture
+def seeker():
+    return SeekerFactory(plus=True)
+
+
+@pytest.fixture
+def lister():
+    return SeekerFactory()
+
+
+@pytest.fixture
+def moderator():
+    return SeekerFactory(is_moderator=True)
+
+
+@pytest.fixture
+def sent_application(seeker, lister):
+    return ApplicationFactory(seeker=seeker, listing=ListingFactory(owner=lister))
+
+
+@pytest.fixture
+def application(sent_application):
+    return str(sent_application.pk)
+
+
+@pytest.fixture
+def listing(sent_application):
+    return str(sent_application.listing_id)
+
+
+@pytest.fixture
+def city(sent_application):
+    return str(sent_application.listing.city_id)
+
+
+@pytest.fixture
+def draft(lister):
+    return str(ListingFactory(owner=lister, draft=True).pk)
+
+
+@pytest.fixture
+def pending_listing(lister):
+    return str(ListingFactory(owner=lister, pending=True).pk)
+
+
+@pytest.fixture
+def shared_document(sent_application):
+    return str(sent_application.shared_documents.get().pk)
+
+
+@pytest.fixture
+def unshared_document(sent_application):
+    return str(sent_application.seeker.documents.get(kind="id").pk)
+
+
+@pytest.fixture
+def seeker_file(seeker):
+    return DocumentFileFactory(owner=seeker).file_ref
+
+
+@pytest.fixture
+def lister_photo(lister):
+    return PhotoFileFactory(owner=lister).file_ref
+
+
+@pytest.fixture
+def photo_url(lister):
+    content = io.BytesIO()
+    Image.new("RGB", (800, 600)).save(content, "JPEG")
+    return create_media_file(owner=lister, media_kind="photo", content=content.getvalue()).url
+
+
+@pytest.fixture
+def pdf_upload():
+    return SimpleUploadedFile("payslip.pdf", PDF_CONTENT)
+
+
+@pytest.fixture
+def commute_place(seeker):
+    place = CommutePlace.objects.create(user=seeker, label="Work", mode="car", lat=52.5, lng=13.4)
+    return str(place.pk)
+
+
+@pytest.fixture
+def letter():
+    return LETTER
+
+
+@pytest.fixture
+def email():
+    return EMAIL
+
+
+@pytest.fixture
+def sign_in_code(api_client):
+    return obtain_code(api_client)
+
+
+@pytest.fixture
+def purchase_proof():
+    return json.dumps({"transactionId": "1", "period": "weekly"})

@@ -1,0 +1,111 @@
+"""The status that each role gets from each route. A route without a row fails a test.
+
+A row is `(request, (anonymous, stranger, seeker, lister, moderator), optional body)`. The lister
+owns the listings, the seeker has applied to `{listing}`, and the stranger is another seeker.
+`{name}` in a path, or as a whole string in a body, is the value of that fixture in conftest.py.
+"""
+
+ROLES = ("anonymous", "stranger", "seeker", "lister", "moderator")
+
+
+def allow_everyone(status):
+    return (status, status, status, status, status)
+
+
+def allow_users(status):
+    return (401, status, status, status, status)
+
+
+def allow_seeker(status):
+    return (401, 404, status, 404, 404)
+
+
+def allow_lister(status):
+    return (401, 404, 404, status, 404)
+
+
+def allow_moderator(status):
+    return (401, 403, 403, 403, status)
+
+
+APPLICATION = {
+    "listingId": "{listing}",
+    "letterDe": "{letter}",
+    "letterSource": "manual",
+    "sharedDocIds": [],
+}
+COMMUTE_PLACE = {"label": "Work", "mode": "bike", "lat": 52.52, "lng": 13.4}
+
+TABLE = [
+    ("GET /health", allow_everyone(200)),
+    # Accounts
+    ("POST /auth/request-code", allow_everyone(204), {"email": "a@example.test", "language": "en"}),
+    ("POST /auth/verify", allow_everyone(200), {"email": "{email}", "code": "{sign_in_code}"}),
+    ("POST /auth/sign-out", allow_users(204)),
+    ("GET /account", allow_users(200)),
+    ("PATCH /account", allow_users(200), {"language": "de"}),
+    ("DELETE /account", allow_users(204)),
+    ("POST /billing/purchases", allow_users(200), {"proof": "{purchase_proof}"}),
+    # Geography and statistics
+    ("GET /cities?query=Berlin", allow_users(200)),
+    ("GET /postcodes/DE/12047", allow_users(200)),
+    ("GET /city-stats?cityId={city}&type=flat", allow_users(200)),
+    # Media, profiles and documents
+    ("POST /media", allow_users(201), {"mediaKind": "document", "file": "{pdf_upload}"}),
+    ("GET {photo_url}", allow_everyone(200)),
+    ("GET /profile", allow_users(200)),
+    ("PATCH /profile", allow_users(200), {"occupation": "Nurse"}),
+    ("GET /documents", allow_users(200)),
+    ("POST /documents", (401, 400, 201, 400, 400), {"kind": "id", "fileRef": "{seeker_file}"}),
+    ("DELETE /documents/{shared_document}", allow_seeker(204)),
+    ("GET /documents/{shared_document}/file", (401, 404, 200, 200, 404)),
+    ("GET /documents/{unshared_document}/file", allow_seeker(200)),
+    # Listings
+    ("GET /listings", allow_users(200)),
+    ("GET /listings/map?south=52&west=13&north=53&east=14", allow_users(200)),
+    ("POST /listings", allow_users(201), {"type": "flat"}),
+    ("POST /listings", (401, 400, 400, 201, 400), {"photoRefs": ["{lister_photo}"]}),
+    ("POST /listings/checks", allow_users(200), {"type": "flat", "country": "DE"}),
+    ("GET /account/listings", allow_users(200)),
+    ("GET /listings/{listing}", allow_users(200)),
+    ("GET /listings/{draft}", allow_lister(200)),
+    ("GET /listings/{pending_listing}", (401, 404, 404, 200, 200)),
+    ("PATCH /listings/{listing}", allow_lister(200), {"description": "Hell und ruhig."}),
+    ("DELETE /listings/{draft}", allow_lister(204)),
+    ("POST /listings/{draft}/submit", allow_lister(200)),
+    ("POST /listings/{listing}/close", allow_lister(200)),
+    ("GET /saved-listings", allow_users(200)),
+    ("PUT /saved-listings/{listing}", allow_users(204)),
+    ("DELETE /saved-listings/{listing}", allow_users(204)),
+    # Commute. Only the seeker has Plus.
+    ("GET /commute-places", allow_users(200)),
+    ("POST /commute-places", allow_users(201), COMMUTE_PLACE),
+    ("PATCH /commute-places/{commute_place}", allow_seeker(200), {"mode": "walk"}),
+    ("DELETE /commute-places/{commute_place}", allow_seeker(204)),
+    ("GET /listings/{listing}/commute", (401, 402, 200, 402, 402)),
+    # Letters and applications
+    ("GET /listings/{listing}/standard-letter", (401, 200, 200, 403, 200)),
+    ("POST /letters", (401, 200, 200, 403, 200), {"listingId": "{listing}"}),
+    ("GET /applications", allow_users(200)),
+    ("POST /applications", (401, 201, 200, 403, 201), APPLICATION),
+    ("GET /applications/{application}", (401, 404, 200, 200, 404)),
+    ("PATCH /applications/{application}", (401, 404, 403, 200, 404), {"status": "accepted"}),
+    ("PATCH /applications/{application}", (401, 404, 200, 403, 404), {"status": "withdrawn"}),
+    ("PATCH /applications/{application}", (401, 404, 200, 403, 404), {"sharedDocIds": []}),
+    ("POST /applications/{application}/seen", (401, 404, 204, 403, 404)),
+    ("GET /badges", allow_users(200)),
+    ("GET /listings/{listing}/applications", allow_lister(200)),
+    (
+        "POST /listings/{listing}/applications/decline",
+        allow_lister(200),
+        {"applicationIds": ["{application}"]},
+    ),
+    # Moderation
+    ("GET /moderation/listings", allow_moderator(200)),
+    ("POST /moderation/listings/{pending_listing}/approve", allow_moderator(200), {"revision": 1}),
+    (
+        "POST /moderation/listings/{pending_listing}/reject",
+        allow_moderator(200),
+        {"revision": 1, "reason": "The photos show another flat."},
+    ),
+]
