@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 // The default of 1 s is shorter than a screen's first render on a busy machine.
@@ -16,3 +17,11 @@ console.warn = (message, ...details) => {
     printWarning(message, ...details);
   }
 };
+
+// A cache entry's garbage-collection timer runs for days, and must not keep Jest's process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});

@@ -1,0 +1,38 @@
+import { Text as NativeText } from 'react-native';
+
+import { colors, fontFamilies, typeScale } from '../styles/tokens';
+import { useDirection } from './Direction';
+
+const DEFAULT_WEIGHTS = {
+  display: 'bold',
+  title: 'bold',
+  heading: 'bold',
+  label: 'medium',
+  body: 'regular',
+  caption: 'regular',
+  tab: 'medium',
+};
+
+export const MAX_FONT_SIZE_MULTIPLIER = 2;
+
+/**
+ * @param {object} props
+ * @param {keyof typeof typeScale} [props.variant]
+ * @param {keyof typeof fontFamilies} [props.weight]
+ * @param {keyof typeof colors} [props.color]
+ */
+export function Text({ variant = 'body', weight, color = 'text', style, ...textProps }) {
+  const textStyle = {
+    ...typeScale[variant],
+    fontFamily: fontFamilies[weight ?? DEFAULT_WEIGHTS[variant]],
+    color: colors[color],
+    writingDirection: useDirection(),
+  };
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+      style={[textStyle, style]}
+      {...textProps}
+    />
+  );
+}

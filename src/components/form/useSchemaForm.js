@@ -1,0 +1,55 @@
+import { useForm } from '@tanstack/react-form';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { convertIssueToFieldError } from './fieldSchemas';
+
+function groupIssuesByField(issues) {
+  return Object.fromEntries(
+    issues.map((issue) => [issue.path[0], convertIssueToFieldError(issue)]),
+  );
+}
+
+/**
+ * Creates the form that `FormProvider` hands to its fields.
+ *
+ * @param {object} options
+ * @param {import('zod').ZodObject} options.schema Lists the fields in their order on screen.
+ * @param {object} options.defaultValues
+ * @param {(values: object) => Promise<void>} options.onSubmit Receives the parsed values. A
+ *   rejection is shown beside its fields, or by `SubmitError`.
+ * @param {(typedValues: object) => void} [options.onChange]
+ */
+export function useSchemaForm({ schema, defaultValues, onSubmit, onChange }) {
+  // The last failed submission: { typedValues, fieldErrors, error }.
+  const [failure, setFailure] = useState(null);
+
+  async function submitValues({ value: typedValues }) {
+    const result = schema.safeParse(typedValues);
+    if (!result.success) {
+      setFailure({ typedValues, fieldErrors: groupIssuesByField(result.error.issues) });
+      return;
+    }
+    setFailure(null);
+    Keyboard.dismiss();
+    try {
+      await onSubmit(result.data);
+    } catch (error) {
+      setFailure({ typedValues, fieldErrors: error.fieldErrors ?? {}, error });
+    }
+  }
+
+  const formApi = useForm({
+    defaultValues,
+    canSubmitWhenInvalid: true,
+    onSubmit: submitValues,
+    // Parsing the whole form again also reports the rules that span several fields.
+    onSubmitInvalid: submitValues,
+    listeners: { onChange: ({ formApi: { state } }) => onChange?.(state.values) },
+  });
+
+  const firstInvalidFieldName = Object.keys(schema.shape).find(
+    (name) => failure?.fieldErrors[name],
+  );
+  return { formApi, schema, failure, firstInvalidFieldName };
+}

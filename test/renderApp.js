@@ -1,0 +1,75 @@
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
+
+import { App } from '../src/app/App';
+import { navigationRef } from '../src/navigation/navigationRef';
+import { createFakeApi } from './fakeApi/createFakeApi';
+import { createFakeServices } from './fakeServices';
+import { SESSION_TOKEN } from './fixtures/account';
+
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+
+const TAB_NAMES = ['Search', 'Saved', 'Applications', 'MyListings', 'Profile', 'Review'];
+
+let currentApi;
+
+afterEach(() => {
+  const contractErrors = currentApi?.contractErrors.splice(0) ?? [];
+  if (contractErrors.length > 0) throw new Error(contractErrors.join('\n'));
+});
+
+export async function navigateTo(route, params) {
+  await act(async () => {
+    if (TAB_NAMES.includes(route)) navigationRef.navigate('Tabs', { screen: route }, { pop: true });
+    else navigationRef.navigate(route, params);
+  });
+}
+
+/** Connects or disconnects the device, and with it the fake API. */
+export async function setNetworkConnected(isConnected) {
+  currentApi.setReachable(isConnected);
+  const [notifyListener] = NetInfo.addEventListener.mock.lastCall;
+  await act(async () => notifyListener({ isConnected }));
+}
+
+async function mountApp(services) {
+  onlineManager.setOnline(true);
+  await render(<App services={services} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
+/**
+ * Renders the whole app on the fake API and fake device services.
+ *
+ * @param {object} [options]
+ * @param {object} [options.state] Replaces parts of the fake API's state.
+ * @param {object} [options.api] A fake API whose handlers were changed before the first request.
+ * @param {string} [options.route] The tab or screen to open, with `params`.
+ * @param {string} [options.language] The device's language.
+ */
+export async function renderApp({
+  state,
+  api = createFakeApi(state),
+  services: serviceOverrides,
+  route,
+  params,
+  language = 'en',
+  isSignedIn = true,
+} = {}) {
+  currentApi = api;
+  getLocales.mockReturnValue([{ languageCode: language }]);
+  const services = { ...createFakeServices(), httpAdapter: api.adapter, ...serviceOverrides };
+  if (isSignedIn) await services.secureStore.setItem('sessionToken', SESSION_TOKEN);
+  await mountApp(services);
+  if (route) await navigateTo(route, params);
+
+  /** Starts the app again with only what it has stored. */
+  async function restartApp() {
+    await screen.unmount();
+    await mountApp(services);
+  }
+
+  return { api, services, restartApp };
+}
