@@ -1,5 +1,7 @@
+from collections.abc import Iterable
 from datetime import timedelta
 from itertools import groupby
+from typing import Any
 
 from django.utils import timezone
 
@@ -11,7 +13,8 @@ from bleibe.listings.models import HAS_APPROVED_CONTENT, Listing
 
 def recompute_city_stats() -> int:
     """Rebuild the statistics from approved listings, and return the number of rows."""
-    rows = (
+    # A constraint keeps these columns from being NULL outside drafts.
+    rows: Iterable[tuple[Any, ...]] = (
         Listing.objects.filter(
             HAS_APPROVED_CONTENT,
             published_at__gte=timezone.now() - timedelta(days=SAMPLE_WINDOW_DAYS),

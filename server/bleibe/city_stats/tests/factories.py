@@ -3,7 +3,7 @@ from decimal import Decimal
 import factory
 
 from bleibe.city_stats.models import CityStats, HomeType
-from bleibe.geography.selectors import find_city
+from bleibe.geography.tests.cities import BERLIN_ID
 
 
 class CityStatsFactory(factory.django.DjangoModelFactory):
@@ -12,7 +12,7 @@ class CityStatsFactory(factory.django.DjangoModelFactory):
     class Meta:
         model = CityStats
 
-    city_id = factory.LazyFunction(lambda: find_city(country="DE", name="Berlin").id)
+    city_id = BERLIN_ID
     type = HomeType.FLAT
     sample_size = 40
     median_cold_per_m2 = Decimal("15.00")

@@ -7,7 +7,7 @@ from datetime import date
 from decimal import Decimal
 
 from django.db.models import F, Q, QuerySet
-from django.db.models.expressions import Combinable
+from django.db.models.expressions import CombinedExpression
 from django.utils import timezone
 
 from bleibe.geography.places import City
@@ -69,7 +69,7 @@ def build_box_condition(box: BoundingBox) -> Q:
     )
 
 
-def build_squared_distance(origin: Point) -> Combinable:
+def build_squared_distance(origin: Point) -> CombinedExpression:
     """Return the squared km from `origin` on a local plane: within 0.5% up to `MAX_RADIUS_KM`.
 
     SQLite would call Python for each row's trigonometric functions.

@@ -9,6 +9,9 @@ from bleibe.listings.selectors.cards import ListingCard, build_cards
 from bleibe.listings.selectors.details import NEW_APPLICATION_STATUS, WITHDRAWN_APPLICATION_STATUS
 from bleibe.listings.transitions import ListingAction, list_allowed_actions
 
+IS_ACTIVE_APPLICATION = ~Q(applications__status=WITHDRAWN_APPLICATION_STATUS)
+IS_NEW_APPLICATION = Q(applications__status=NEW_APPLICATION_STATUS)
+
 
 @dataclass(frozen=True)
 class OwnListing(ListingCard):
@@ -27,14 +30,16 @@ def list_own_listings(*, owner: User, state: str | None, cursor: str | None) -> 
     page = paginate(
         listings.filter(state=state) if state else listings, ordering=["-id"], cursor=cursor
     )
-    application_counts = _count_applications([listing.pk for listing in page["results"]])
+    active_counts = _count_applications(page["results"], IS_ACTIVE_APPLICATION)
+    new_counts = _count_applications(page["results"], IS_NEW_APPLICATION)
     return {
         "results": [
             OwnListing(
                 **vars(card),
                 reject_reason=card.listing.reject_reason or None,
                 allowed_actions=list_allowed_actions(listing=card.listing, user=owner),
-                **application_counts[card.listing.pk],
+                application_count=active_counts.get(card.listing.pk, 0),
+                new_application_count=new_counts.get(card.listing.pk, 0),
             )
             for card in build_cards(listings=page["results"], viewer=owner)
         ],
@@ -46,16 +51,9 @@ def list_own_listings(*, owner: User, state: str | None, cursor: str | None) -> 
     }
 
 
-def _count_applications(listing_ids: list[int]) -> dict[int, dict[str, int]]:
-    rows = (
-        Listing.objects.filter(pk__in=listing_ids)
+def _count_applications(listings: list[Listing], condition: Q) -> dict[int, int]:
+    return dict(
+        Listing.objects.filter(pk__in=[listing.pk for listing in listings])
         .values_list("id")
-        .annotate(
-            Count("applications", filter=~Q(applications__status=WITHDRAWN_APPLICATION_STATUS)),
-            new_count=Count("applications", filter=Q(applications__status=NEW_APPLICATION_STATUS)),
-        )
+        .annotate(count=Count("applications", filter=condition))
     )
-    return {
-        listing_id: {"application_count": active_count, "new_application_count": new_count}
-        for listing_id, active_count, new_count in rows
-    }

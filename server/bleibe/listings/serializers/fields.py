@@ -10,15 +10,19 @@ from bleibe.listings.models import MAX_AREA_M2, MAX_ROOMS, MIN_AREA_M2, MIN_ROOM
 
 class AreaField(serializers.DecimalField):
     def __init__(self, *, min_value: Decimal = MIN_AREA_M2, **kwargs: Any) -> None:
-        # Without `max_digits`, a large area is refused as `max_value`, which names the cause.
-        super().__init__(None, 2, min_value=min_value, max_value=MAX_AREA_M2, **kwargs)
+        # With spare digits, 12000 m² is refused as `max_value`, which names the cause.
+        super().__init__(
+            max_digits=9, decimal_places=2, min_value=min_value, max_value=MAX_AREA_M2, **kwargs
+        )
 
 
 class RoomsField(serializers.DecimalField):
     default_error_messages = {"invalid_step": "Rooms are counted in steps of 0.5."}
 
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(None, None, min_value=MIN_ROOMS, max_value=MAX_ROOMS, **kwargs)
+        super().__init__(
+            max_digits=None, decimal_places=None, min_value=MIN_ROOMS, max_value=MAX_ROOMS, **kwargs
+        )
 
     def run_validators(self, value: Decimal) -> None:
         super().run_validators(value)
