@@ -13,7 +13,8 @@ MONTH_NUMBERS = {
     for locale in ("de", "de_AT")
     for number, name in get_month_names(locale=locale).items()
 }
-NUMBER = r"\d+(?:[.,'’ \u00a0\u202f]\d{3}(?!\d))*(?:[.,]\d{1,2})?"
+# The lookbehind skips the exponent in "m2".
+NUMBER = r"(?<!m)\d+(?:[.,'’ \u00a0\u202f]\d{3}(?!\d))*(?:[.,]\d{1,2})?"
 CURRENCY = r"(?:€|EUR\b|Euro\b|CHF\b|Franken\b|Fr\.)"
 
 NUMBER_PATTERN = re.compile(NUMBER)

@@ -14,6 +14,7 @@ import httpx
 from asgiref.sync import async_to_sync
 from django.conf import settings
 from django.core.cache import cache
+from rest_framework.serializers import CharField, ValidationError
 
 MAX_OUTPUT_TOKENS = 2048
 SLOT_POLL_INTERVAL_SECONDS = 0.1
@@ -123,9 +124,7 @@ def _parse_text_fields(response: httpx.Response, field_names: Sequence[str]) -> 
         if choice["finish_reason"] != "stop":
             raise InvalidModelReplyError('finish_reason is not "stop".')
         content = json.loads(choice["message"]["content"])
-        fields = {name: content[name].strip() for name in field_names}
-    except (AttributeError, LookupError, TypeError, ValueError) as error:
+        # CharField refuses blank text, and characters that a response or a row cannot hold.
+        return {name: CharField().run_validation(content[name]) for name in field_names}
+    except (LookupError, TypeError, ValidationError, ValueError) as error:
         raise InvalidModelReplyError(f"The reply is malformed ({type(error).__name__}).") from error
-    if not all(fields.values()):
-        raise InvalidModelReplyError("The reply has an empty field.")
-    return fields

@@ -56,7 +56,7 @@ class Violation(StrEnum):
 def find_violations(letter: Letter, facts: LetterFacts) -> list[Violation]:
     text = letter.german_text
     # A name such as "Du" or "August" must not be read as a pronoun or a month.
-    body = text.replace(facts.applicant.name, "")
+    body = re.sub(rf"(?<!\w){re.escape(facts.applicant.name)}(?!\w)", "", text)
     results = {
         Violation.NOT_GERMAN: not _is_entirely_german(body),
         Violation.NOT_FORMAL: not _is_formal(body),
