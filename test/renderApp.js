@@ -60,7 +60,12 @@ export async function renderApp({
 } = {}) {
   currentApi = api;
   getLocales.mockReturnValue([{ languageCode: language }]);
-  const services = { ...createFakeServices(), httpAdapter: api.adapter, ...serviceOverrides };
+  const services = {
+    ...createFakeServices(),
+    httpAdapter: api.adapter,
+    WebSocket: api.WebSocket,
+    ...serviceOverrides,
+  };
   if (isSignedIn) await services.secureStore.setItem('sessionToken', SESSION_TOKEN);
   await mountApp(services);
   if (route) await navigateTo(route, params);

@@ -11,6 +11,7 @@ const inputStyle = {
   fontSize: typeScale.label.fontSize,
   fontFamily: fontFamilies.regular,
   color: colors.text,
+  outlineStyle: 'solid',
   outlineWidth: 0,
 };
 

@@ -13,5 +13,6 @@ export function createDeviceServices({ apiUrl }) {
     files: deviceFiles,
     DatePicker,
     ImageViewer,
+    WebSocket,
   };
 }

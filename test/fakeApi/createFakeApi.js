@@ -1,5 +1,6 @@
 import { AxiosError } from 'axios';
 
+import { createFakeSocketServer } from './createFakeSocketServer';
 import { findOperation } from './operations';
 import { resources } from './resources';
 import { Refusal } from './responses';
@@ -56,6 +57,7 @@ export function createFakeApi(stateOverrides) {
   }
 
   return {
+    ...createFakeSocketServer(),
     adapter,
     state,
     contractErrors,

@@ -18,5 +18,6 @@ export function createPreviewServices({ apiUrl }) {
     files: browserFiles,
     DatePicker,
     ImageViewer,
+    WebSocket,
   };
 }

@@ -9,7 +9,7 @@ export function BrandBand({ card, children }) {
   return (
     <View>
       <View className="bg-brand" style={{ paddingTop: insets.top }}>
-        <View className={card ? 'px-5 pb-11 pt-1' : 'px-6 pb-8 pt-1'}>{children}</View>
+        <View className={card ? 'px-5 pb-11 pt-1' : 'px-5 pb-8 pt-1'}>{children}</View>
       </View>
       {card && (
         <Card variant="raised" className="mx-gutter -mt-9">

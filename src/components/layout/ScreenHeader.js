@@ -13,7 +13,7 @@ export function BackButton({ variant }) {
   const navigation = useNavigation();
   return (
     <IconButton
-      icon="chevron-left"
+      icon="arrow-left"
       label={t('common.back')}
       variant={variant}
       onPress={navigation.goBack}

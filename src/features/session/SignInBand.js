@@ -13,11 +13,11 @@ export function SignInBand({ title, onBack }) {
     <BrandBand>
       {onBack ? (
         <IconButton
-          icon="chevron-left"
+          icon="arrow-left"
           variant="onBrand"
           label={t('common.back')}
           onPress={onBack}
-          className="-ms-4 mb-2"
+          className="-ms-3 mb-2"
         />
       ) : (
         <View className="items-start pb-5 pt-7">
