@@ -1,4 +1,6 @@
 import { accountResource } from './account';
+import { citiesResource } from './cities';
+import { listingsResource } from './listings';
 
 /** Each resource has `handlers` by operation id, and may have `createState`. */
-export const resources = [accountResource];
+export const resources = [accountResource, citiesResource, listingsResource];
