@@ -29,6 +29,8 @@ def build_entries(city: City) -> set[IndexEntry]:
             IndexEntry("".join(words[index:]), city.id, True, is_whole_name=index == 0)
             for index in range(len(words))
         ),
+        # Each half of a bilingual name, such as "Biel/Bienne", is a local name too.
+        *(IndexEntry(build_name_key(name), city.id, True, True) for name in city.name.split("/")),
         *(IndexEntry(build_name_key(name), city.id, False, True) for name in other_names),
     }
 

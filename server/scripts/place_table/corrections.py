@@ -23,6 +23,8 @@ CITY_BY_DISTRICT = {
 }
 
 CORRECTED_CITY_NAMES = {
+    # An island 100 km from the city that it belongs to.
+    "Hamburg Neuwerk": "Neuwerk",
     "Stadt Geesthacht": "Geesthacht",
     "Stadt Neukirchen-Vluyn": "Neukirchen-Vluyn",
 }

@@ -77,6 +77,11 @@ def is_known_town(row: PostalRow, name: str) -> bool:
     return find_gazetteer_entry(country=row.country, name=name, point=row.point) is not None
 
 
+def is_town_row(row: PostalRow) -> bool:
+    """Rows without an accuracy are mostly companies, such as "Berlin Hyp AG"."""
+    return row.accuracy > 0 or is_known_town(row, row.city_name)
+
+
 def split_district(row: PostalRow) -> PostalRow:
     name = row.city_name
     if city_name := CITY_BY_DISTRICT.get((row.postcode, name)):
@@ -86,8 +91,7 @@ def split_district(row: PostalRow) -> PostalRow:
     if row.country == Country.AT:
         match = AUSTRIAN_DISTRICT_PATTERN.fullmatch(name)
     else:
-        # Rows without an accuracy are mostly companies, such as "Berlin Hyp AG".
-        match = DISTRICT_PATTERN.fullmatch(name) if row.accuracy else None
+        match = DISTRICT_PATTERN.fullmatch(name) if is_town_row(row) else None
     if match is None or not is_known_town(row, match["city"]):
         return row
     district = match["district"] if match["district"] != match["city"] else None
@@ -107,5 +111,4 @@ def correct_district_point(row: PostalRow) -> PostalRow:
 def load_postal_rows() -> list[PostalRow]:
     """Return the rows that name a town, without those of companies and post office boxes."""
     rows = (correct_district_point(split_district(row)) for row in read_source_rows())
-    town_rows = [row for row in rows if row.accuracy or is_known_town(row, row.city_name)]
-    return sorted(town_rows, key=lambda row: (row.country, row.postcode))
+    return sorted(filter(is_town_row, rows), key=lambda row: (row.country, row.postcode))
