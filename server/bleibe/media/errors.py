@@ -18,9 +18,7 @@ class ImageTooLargeError(ApiError):
 class UploadTotalExceededError(ApiError):
     status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
     code = "upload_total_exceeded"
-    message = (
-        "Your uploads have reached 500 MB. Delete files that you no longer need."
-    )
+    message = "Your uploads have reached 500 MB. Delete files that you no longer need."
 
 
 class UnsupportedFileTypeError(ApiError):

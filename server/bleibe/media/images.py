@@ -5,12 +5,23 @@ from contextlib import suppress
 
 import blurhash
 import dhash
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms
 
 from bleibe.media.errors import ImageTooLargeError, UnreadableFileError
 
 MAX_PIXEL_COUNT = 64_000_000
 BLURHASH_SAMPLE_SIDE = 24
+DHASH_SAMPLE_SIDE = 9
+
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 def decode_jpeg(content: bytes, *, max_side: int) -> Image.Image:
@@ -23,7 +34,7 @@ def decode_jpeg(content: bytes, *, max_side: int) -> Image.Image:
         # draft() decodes at a reduced scale, but only for a size of the image's own aspect ratio.
         scale = max_side / max(source.size)
         source.draft(None, (max(1, int(source.width * scale)), max(1, int(source.height * scale))))
-        image = convert_to_srgb(ImageOps.exif_transpose(source))
+        image = convert_to_srgb(turn_upright(source))
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError from error
     except OSError as error:
@@ -31,6 +42,18 @@ def decode_jpeg(content: bytes, *, max_side: int) -> Image.Image:
     # Pillow would write some of these entries, such as the comment, into the new file.
     image.info.clear()
     return scale_down(image, max_side=max_side)
+
+
+def turn_upright(image: Image.Image) -> Image.Image:
+    """Unlike `ImageOps.exif_transpose`, skip rewriting the EXIF, which fails on any damaged tag."""
+    image.load()
+    try:
+        return image.transpose(
+            TRANSPOSITION_BY_ORIENTATION[image.getexif()[ExifTags.Base.Orientation]]
+        )
+    except LookupError:
+        # The orientation is upright, absent or unreadable.
+        return image
 
 
 def convert_to_srgb(image: Image.Image) -> Image.Image:
@@ -66,4 +89,6 @@ def calculate_blurhash(image: Image.Image) -> str:
 
 
 def calculate_dhash(image: Image.Image) -> str:
-    return str(dhash.format_hex(*dhash.dhash_row_col(image)))
+    # Given an image, dhash reads its pixels through a method that Pillow has deprecated.
+    sample = image.convert("L").resize((DHASH_SAMPLE_SIDE,) * 2, Image.Resampling.LANCZOS)
+    return str(dhash.format_hex(*dhash.dhash_row_col(list(sample.tobytes()))))

@@ -1,23 +1,23 @@
 import mimetypes
 
-from django.http import FileResponse, Http404
+from django.http import FileResponse, Http404, HttpResponse
 
 from bleibe.media.models import MediaFile, MediaKind
 from bleibe.media.processing import JPEG_MIME
 from bleibe.media.storage import get_file_path, get_storage_path
 
 
-def build_photo_response(*, storage_key: str, variant: str) -> FileResponse:
+def build_photo_response(*, storage_key: str, variant: str) -> HttpResponse:
     """Serve from the photo directory without a query. A document's key finds nothing there."""
     path = get_storage_path(media_kind=MediaKind.PHOTO, storage_key=storage_key, variant=variant)
     try:
-        photo_file = path.open("rb")
+        # Under ASGI a FileResponse is buffered too, at the cost of another thread switch.
+        content = path.read_bytes()
     except FileNotFoundError as error:
         raise Http404 from error
-    return FileResponse(
-        photo_file,
+    return HttpResponse(
+        content,
         content_type=JPEG_MIME,
-        filename=f"{variant}.jpg",
         headers={"Cache-Control": "public, max-age=31536000, immutable"},
     )
 

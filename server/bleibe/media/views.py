@@ -1,4 +1,4 @@
-from django.http import FileResponse
+from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -34,6 +34,6 @@ class UploadView(APIView):
 
 class PhotoView(PublicView):
     @extend_schema(operation_id="getPhoto", responses={(200, JPEG_MIME): OpenApiTypes.BINARY})
-    def get(self, request: Request, storage_key: str, variant: str) -> FileResponse:
+    def get(self, request: Request, storage_key: str, variant: str) -> HttpResponse:
         """Serves a photo to whoever has its unguessable URL."""
         return build_photo_response(storage_key=storage_key, variant=variant)
