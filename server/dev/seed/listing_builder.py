@@ -1,7 +1,7 @@
 """Builds plausible, published listings from a seeded random generator."""
 
 from dataclasses import dataclass, field
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 from decimal import Decimal
 from itertools import cycle
 from random import Random
@@ -60,11 +60,12 @@ class ListingBuilder:
         self, *, owner: User, market: Market, home_type: str, pricing: Pricing, age: timedelta
     ) -> Listing:
         """Return an unsaved listing. `save_listings` stores it with its photos."""
-        published_at: datetime = timezone.now() - age
+        published_at = timezone.now() - age
+        registration_probability = 0.9 if home_type == HomeType.FLAT else 0.55
         listing = Listing(
             owner=owner,
             type=home_type,
-            registration_possible=self.random.random() < (0.9 if home_type == "flat" else 0.55),
+            registration_possible=self.random.random() < registration_probability,
             state=ListingState.PUBLISHED,
             approved_revision=1,
             created_at=published_at - timedelta(hours=3),
