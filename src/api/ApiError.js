@@ -12,4 +12,9 @@ export class ApiError extends Error {
   get isTransient() {
     return this.status === undefined || this.status === 429 || this.status >= 500;
   }
+
+  /** True when the request fails again however often it is sent, also after a new sign-in. */
+  get isPermanent() {
+    return !this.isTransient && this.status !== 401;
+  }
 }

@@ -1,6 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useLanguageSync } from '../features/language/useLanguageSync';
+import { useProfileEditSync } from '../features/profile/profileMutations';
 import { selectToken } from '../features/session/sessionSlice';
 import { expireSession } from '../features/session/sessionThunks';
 import { useLiveUpdates } from '../sockets/useLiveUpdates';
@@ -11,5 +12,6 @@ export function SessionTasks() {
   const token = useSelector(selectToken);
   useLiveUpdates({ token, onUnauthorized: () => dispatch(expireSession()) });
   useLanguageSync();
+  useProfileEditSync();
   return null;
 }

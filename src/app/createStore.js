@@ -4,6 +4,7 @@ import { rememberEnhancer, rememberReducer } from 'redux-remember';
 
 import { draftsReducer } from '../features/drafts/draftsSlice';
 import { languageReducer } from '../features/language/languageSlice';
+import { profileEditsReducer } from '../features/profile/profileEditsSlice';
 import {
   dataOwnerReducer,
   sessionReducer,
@@ -18,6 +19,7 @@ const STORAGE_PREFIX = 'bleibe.v1.';
 const userReducers = {
   dataOwner: dataOwnerReducer,
   drafts: draftsReducer,
+  profileEdits: profileEditsReducer,
 };
 
 /** Stored slices that belong to the device. */

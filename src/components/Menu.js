@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { Children, Fragment } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -24,12 +25,12 @@ export function MenuGroup({ children }) {
  * `trailing` is decoration inside the tap target, and defaults to a chevron when the row has
  * `onPress`. `action` is a separate control beside the tap target.
  */
-export function MenuRow({ icon, tone, title, description, onPress, trailing, action }) {
+export function MenuRow({ icon, tone, title, description, onPress, trailing, action, isDisabled }) {
   const Container = onPress ? Pressable : View;
-  const pressProps = onPress && { role: 'button', onPress: () => onPress() };
+  const pressProps = onPress && { role: 'button', disabled: isDisabled, onPress: () => onPress() };
   const chevron = onPress && !action && <Icon name="chevron-right" color="muted" />;
   return (
-    <View className="flex-row items-center">
+    <View className={clsx('flex-row items-center', isDisabled && 'opacity-40')}>
       <Container
         {...pressProps}
         className={`flex-1 flex-row items-center gap-gap px-3.5 py-2.5 ${onPress ? 'active:bg-input' : ''}`}
