@@ -7,6 +7,7 @@ from bleibe.commute.selectors import Commute
 from bleibe.core.pagination import PageSerializer
 from bleibe.core.serializers import IdField
 from bleibe.geography.countries import Country
+from bleibe.listings.serializers.fields import LatitudeField, LongitudeField
 
 REQUIRED_PARTNER_FIELDS = {"lat": "lng", "lng": "lat", "postcode": "country", "country": "postcode"}
 
@@ -18,8 +19,8 @@ class CommutePlaceInputSerializer(serializers.Serializer[Any]):
     mode = serializers.ChoiceField(choices=TravelMode.choices)
     country = serializers.ChoiceField(choices=Country.choices, required=False)
     postcode = serializers.CharField(max_length=20, required=False)
-    lat = serializers.FloatField(min_value=-90, max_value=90, required=False)
-    lng = serializers.FloatField(min_value=-180, max_value=180, required=False)
+    lat = LatitudeField(required=False)
+    lng = LongitudeField(required=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         missing_fields = [
