@@ -4,6 +4,7 @@ from typing import Any
 from django.conf import settings
 from django.db import models
 from django.db.models import F, Q
+from django.db.models.expressions import CombinedExpression
 from django.db.models.functions import Cast, Round
 from django.utils import timezone
 
@@ -13,6 +14,7 @@ from bleibe.geography.places import City
 from bleibe.geography.points import Point
 from bleibe.geography.selectors import get_city
 from bleibe.media.models import MediaFile
+from bleibe.profiles.models import Currency
 
 MIN_AREA_M2 = Decimal(5)
 MAX_AREA_M2 = Decimal(500)
@@ -24,6 +26,8 @@ MAX_STREET_LENGTH = 120
 MAX_DISTRICT_LENGTH = 80
 MAX_DESCRIPTION_LENGTH = 5000
 MAX_REASON_LENGTH = 1000
+# A map tile is about 14 by 9 km.
+TILES_PER_DEGREE = 8
 
 
 class ListingState(models.TextChoices):
@@ -32,11 +36,6 @@ class ListingState(models.TextChoices):
     PUBLISHED = "published"
     REJECTED = "rejected"
     CLOSED = "closed"
-
-
-class Currency(models.TextChoices):
-    EUR = "EUR"
-    CHF = "CHF"
 
 
 CURRENCY_BY_COUNTRY: dict[str, Currency] = {
@@ -81,7 +80,9 @@ REQUIRED_COLUMNS = (
     "available_from",
     "registration_possible",
 )
+# `state` is listed because SQLite tests it on each row, in spite of the index's condition.
 SEARCH_COLUMNS = (
+    "state",
     "country",
     "type",
     "warm_rent_cents",
@@ -106,6 +107,14 @@ def build_search_index(name: str, *key_columns: str) -> models.Index:
     )
 
 
+def build_rounded_column(expression: CombinedExpression) -> models.GeneratedField:
+    return models.GeneratedField(
+        expression=Cast(Round(expression), models.IntegerField()),
+        output_field=models.IntegerField(null=True),
+        db_persist=True,
+    )
+
+
 class Listing(models.Model):
     owner = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="listings")
     type = models.CharField(max_length=10, choices=HomeType.choices, default=HomeType.FLAT)
@@ -120,17 +129,15 @@ class Listing(models.Model):
     # The public point: the pin or the postcode's centre, snapped to the grid.
     approximate_lat = models.FloatField(null=True)
     approximate_lng = models.FloatField(null=True)
+    tile_row = build_rounded_column(F("approximate_lat") * TILES_PER_DEGREE)
+    tile_column = build_rounded_column(F("approximate_lng") * TILES_PER_DEGREE)
     area_m2 = models.DecimalField(max_digits=5, decimal_places=2, null=True)
     rooms = models.DecimalField(max_digits=3, decimal_places=1, null=True)
     cold_rent = models.DecimalField(max_digits=9, decimal_places=2, null=True)
     utilities = models.DecimalField(max_digits=9, decimal_places=2, null=True)
     deposit = models.DecimalField(max_digits=9, decimal_places=2, null=True)
     # SQLite adds decimals as floats, so the filter and the sort compare whole cents.
-    warm_rent_cents = models.GeneratedField(
-        expression=Cast(Round((F("cold_rent") + F("utilities")) * 100), models.IntegerField()),
-        output_field=models.IntegerField(null=True),
-        db_persist=True,
-    )
+    warm_rent_cents = build_rounded_column((F("cold_rent") + F("utilities")) * 100)
     available_from = models.DateField(null=True)
     available_until = models.DateField(null=True)
     registration_possible = models.BooleanField(null=True)
@@ -158,6 +165,7 @@ class Listing(models.Model):
             build_search_index("listing_search_city_newest", "city_id", "published_at", "id"),
             build_search_index("listing_search_city_rent", "city_id", "warm_rent_cents", "id"),
             build_search_index("listing_search_point", "approximate_lat", "approximate_lng"),
+            build_search_index("listing_search_tile", "tile_row", "tile_column"),
             models.Index(
                 name="listing_review_queue",
                 fields=["submitted_at", "id"],

@@ -2,23 +2,23 @@
 
 import math
 from collections import defaultdict
-from dataclasses import dataclass
-from typing import NamedTuple
+from collections.abc import Iterable
+from dataclasses import astuple, dataclass
+from typing import Any, NamedTuple
 
 from django.db.models import Avg, Count, QuerySet
 
 from bleibe.city_stats.price_rules import PriceVerdict
 from bleibe.geography.points import GRID_LAT_STEP, GRID_LNG_STEP, BoundingBox
-from bleibe.listings.models import Listing
+from bleibe.listings.models import TILES_PER_DEGREE, Listing
 from bleibe.listings.selectors.cards import get_price_verdicts
 from bleibe.listings.selectors.filters import SearchFilters, build_box_condition, filter_listings
 from bleibe.listings.selectors.search import load_published_listings
 
 # A viewport holds between this many cells per axis and half as many.
 MAX_CELLS_PER_AXIS = 8
-# Taller viewports group by city, which an index delivers in order; grid points would be too many.
+# A taller viewport holds too many points to load, so the database groups it by tile.
 MAX_POINT_GROUPING_LAT_SPAN = 1.0
-CITY_RADIUS_DEGREES = 0.12
 MAX_MARKER_LISTING_IDS = 20
 
 
@@ -55,17 +55,17 @@ class MapContent:
 
 def build_map(*, filters: SearchFilters, viewport: BoundingBox) -> MapContent:
     matches = filter_listings(filters)
-    groups_by_city = viewport.north - viewport.south > MAX_POINT_GROUPING_LAT_SPAN
-    visible_matches = matches.filter(build_box_condition(viewport))
-    groups = _group_by_city(visible_matches) if groups_by_city else _group_by_point(visible_matches)
+    is_wide = viewport.north - viewport.south > MAX_POINT_GROUPING_LAT_SPAN
+    groups = _group_by_tile(matches, viewport) if is_wide else _group_by_point(matches, viewport)
 
     marker_groups = []
     clusters = []
     for cell in _assign_to_cells(groups, viewport):
-        if len(cell) == 1 and (cell[0].listing_count == 1 or not groups_by_city):
+        is_single_point = len(cell) == 1 and (not is_wide or cell[0].listing_count == 1)
+        if is_single_point:
             marker_groups.append(cell[0])
         else:
-            padding = CITY_RADIUS_DEGREES if groups_by_city else GRID_LAT_STEP
+            padding = 1 / TILES_PER_DEGREE if is_wide else GRID_LAT_STEP
             clusters.append(_build_cluster(cell, padding=padding))
     return MapContent(
         markers=_build_markers(matches, marker_groups),
@@ -74,16 +74,24 @@ def build_map(*, filters: SearchFilters, viewport: BoundingBox) -> MapContent:
     )
 
 
-def _group_by_point(listings: QuerySet[Listing]) -> list[ListingGroup]:
-    rows = listings.values_list("approximate_lat", "approximate_lng").annotate(Count("id"))
+def _group_by_point(listings: QuerySet[Listing], viewport: BoundingBox) -> list[ListingGroup]:
+    rows: Iterable[tuple[Any, ...]] = (
+        listings.filter(build_box_condition(viewport))
+        .values_list("approximate_lat", "approximate_lng")
+        .annotate(listing_count=Count("*"))
+    )
     return [ListingGroup(*row) for row in rows]
 
 
-def _group_by_city(listings: QuerySet[Listing]) -> list[ListingGroup]:
-    rows = listings.values_list("city_id").annotate(
-        Avg("approximate_lat"), Avg("approximate_lng"), Count("id")
+def _group_by_tile(listings: QuerySet[Listing], viewport: BoundingBox) -> list[ListingGroup]:
+    south, west, north, east = (round(edge * TILES_PER_DEGREE) for edge in astuple(viewport))
+    rows = (
+        listings.filter(tile_row__range=(south, north), tile_column__range=(west, east))
+        .values("tile_row", "tile_column")
+        .annotate(lat=Avg("approximate_lat"), lng=Avg("approximate_lng"), listing_count=Count("*"))
+        .values_list("lat", "lng", "listing_count")
     )
-    return [ListingGroup(*row[1:]) for row in rows]
+    return [ListingGroup(*row) for row in rows]
 
 
 def _assign_to_cells(groups: list[ListingGroup], viewport: BoundingBox) -> list[list[ListingGroup]]:

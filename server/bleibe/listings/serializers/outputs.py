@@ -13,9 +13,10 @@ from bleibe.city_stats.serializers import (
 from bleibe.core.pagination import PageSerializer
 from bleibe.core.serializers import IdField
 from bleibe.geography.countries import Country
-from bleibe.listings.models import Currency, ListingState
+from bleibe.listings.models import ListingState
 from bleibe.listings.transitions import ListingAction
 from bleibe.media.serializers import PhotoSerializer
+from bleibe.profiles.models import Currency
 
 
 class ListingCardSerializer(serializers.Serializer[Any]):
