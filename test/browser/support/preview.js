@@ -15,7 +15,7 @@ const { PREVIEW_URL } = process.env;
 
 export async function exportPreview() {
   if (!PREVIEW_URL) {
-    await promisify(execFile)('npx', ['expo', 'export', 'dev/preview', '--no-minify'], {
+    await promisify(execFile)('npx', ['expo', 'export', 'dev/preview'], {
       cwd: REPOSITORY_ROOT,
       env: { ...process.env, EXPO_OFFLINE: '1' },
     });
