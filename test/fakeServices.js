@@ -3,6 +3,9 @@ import { Image, Pressable, TextInput, View } from 'react-native';
 
 import { PICKER_FORMATS } from '../dev/pickerFormats';
 import { unavailableBilling } from '../src/services/unavailableBilling';
+import { FakeMapView } from './fakeMapView';
+
+const DEVICE_POINT = { lat: 52.498765, lng: 13.412345 };
 
 /** Builds a file as the pickers of `services.files` return it. */
 export function createPickedFile({
@@ -35,6 +38,10 @@ export function createFakeServices() {
     },
     DatePicker: FakeDatePicker,
     ImageViewer: FakeImageViewer,
+    MapView: FakeMapView,
+    location: {
+      getCurrentPoint: jest.fn().mockResolvedValue({ status: 'located', point: DEVICE_POINT }),
+    },
   };
 }
 

@@ -1,6 +1,8 @@
 import { DatePicker } from './DatePicker';
 import { deviceFiles } from './files/deviceFiles';
 import { ImageViewer } from './ImageViewer';
+import { location } from './location';
+import { MapView } from './map/MapView';
 import { secureStore } from './secureStore';
 import { unavailableBilling } from './unavailableBilling';
 
@@ -13,6 +15,8 @@ export function createDeviceServices({ apiUrl }) {
     files: deviceFiles,
     DatePicker,
     ImageViewer,
+    MapView,
+    location,
     WebSocket,
   };
 }

@@ -28,7 +28,9 @@ export const colors = {
   'scale-fair': '#4ade80',
   'scale-above': '#fbbf24',
   'scale-expensive': '#f87171',
+  'map-area': '#f3603126',
   scrim: '#111827b3',
+  'scrim-clear': '#11182700',
   transparent: 'transparent',
 };
 

@@ -1,7 +1,9 @@
+import { location } from '../../../src/services/location';
 import { unavailableBilling } from '../../../src/services/unavailableBilling';
 import { browserFiles } from './browserFiles';
 import { DatePicker } from './DatePicker';
 import { ImageViewer } from './ImageViewer';
+import { MapView } from './MapView';
 
 const secureStore = {
   getItem: async (key) => localStorage.getItem(key),
@@ -18,6 +20,8 @@ export function createPreviewServices({ apiUrl }) {
     files: browserFiles,
     DatePicker,
     ImageViewer,
+    MapView,
+    location,
     WebSocket,
   };
 }
