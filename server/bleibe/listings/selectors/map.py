@@ -9,16 +9,19 @@ from typing import Any, NamedTuple
 from django.db.models import Avg, Count, QuerySet
 
 from bleibe.city_stats.price_rules import PriceVerdict
-from bleibe.geography.points import GRID_LAT_STEP, GRID_LNG_STEP, BoundingBox
+from bleibe.geography.points import GRID_LAT_STEP, BoundingBox
 from bleibe.listings.models import TILES_PER_DEGREE, Listing
 from bleibe.listings.selectors.cards import get_price_verdicts
 from bleibe.listings.selectors.filters import SearchFilters, build_box_condition, filter_listings
 from bleibe.listings.selectors.search import load_published_listings
 
-# A viewport holds between this many cells per axis and half as many.
-MAX_CELLS_PER_AXIS = 8
+# A viewport spans between this many cells and half as many. A price marker is wider than high.
+MAX_CELL_ROW_COUNT = 10
+MAX_CELL_COLUMN_COUNT = 6
 # A taller viewport holds too many points to load, so the database groups it by tile.
 MAX_POINT_GROUPING_LAT_SPAN = 1.0
+# Smaller than the grid, so that the closest zoom separates all points.
+MIN_CELL_SIZE = GRID_LAT_STEP / 2
 MAX_MARKER_LISTING_IDS = 20
 
 
@@ -95,17 +98,17 @@ def _group_by_tile(listings: QuerySet[Listing], viewport: BoundingBox) -> list[L
 
 
 def _assign_to_cells(groups: list[ListingGroup], viewport: BoundingBox) -> list[list[ListingGroup]]:
-    lat_step = _get_cell_size(viewport.north - viewport.south, min_size=GRID_LAT_STEP / 2)
-    lng_step = _get_cell_size(viewport.east - viewport.west, min_size=GRID_LNG_STEP / 2)
+    lat_step = _get_cell_size((viewport.north - viewport.south) / MAX_CELL_ROW_COUNT)
+    lng_step = _get_cell_size((viewport.east - viewport.west) / MAX_CELL_COLUMN_COUNT)
     cells = defaultdict(list)
     for group in groups:
         cells[group.lat // lat_step, group.lng // lng_step].append(group)
     return list(cells.values())
 
 
-def _get_cell_size(span: float, *, min_size: float) -> float:
+def _get_cell_size(min_size: float) -> float:
     """Return a power of two, so that the cells stay in place while the user pans."""
-    return math.pow(2, math.ceil(math.log2(max(span / MAX_CELLS_PER_AXIS, min_size))))
+    return math.pow(2, math.ceil(math.log2(max(min_size, MIN_CELL_SIZE))))
 
 
 def _build_cluster(groups: list[ListingGroup], *, padding: float) -> Cluster:

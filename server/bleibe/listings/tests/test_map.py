@@ -54,7 +54,7 @@ def test_bounds_of_a_cluster_open_it_into_markers(user_client):
     assert (cluster["count"], len(content["markers"]), content["clusters"]) == (2, 2, [])
 
 
-def test_country_shows_a_cluster_per_city_and_a_marker_for_a_single_listing(user_client):
+def test_country_shows_a_cluster_for_a_city_and_a_marker_for_a_single_listing(user_client):
     ListingFactory.create_batch(3)
     single_listing = ListingFactory(postcode="81371")
 
