@@ -1,0 +1,96 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useApi } from '../../api/ApiContext';
+import {
+  CloseListingResponse,
+  CreateListingResponse,
+  SubmitListingResponse,
+  UpdateListingResponse,
+} from '../../api/generated/schemas';
+import { mapPageResults } from '../../api/pagination';
+import { playSuccessHaptic } from '../../utils/haptics';
+import { getListingQueryKey } from '../listings/listingQueries';
+import { filterByState, OWN_LISTINGS_QUERY_KEY } from './ownListingQueries';
+
+// Editing or closing a listing removes it from search, and closing declines its applications.
+const AFFECTED_QUERY_ROOTS = [
+  'ownListings',
+  'listings',
+  'listingMap',
+  'inbox',
+  'application',
+  'badges',
+];
+
+function updateCachedRows(queryClient, transform) {
+  for (const [queryKey] of queryClient.getQueriesData({ queryKey: OWN_LISTINGS_QUERY_KEY })) {
+    const [, state] = queryKey;
+    queryClient.setQueryData(queryKey, (data) =>
+      mapPageResults(data, (rows) => filterByState(transform(rows), state)),
+    );
+  }
+}
+
+function storeListing(queryClient, listing) {
+  queryClient.setQueryData(getListingQueryKey(listing.id), listing);
+  updateCachedRows(queryClient, (rows) =>
+    rows.map((row) => (row.id === listing.id ? { ...row, ...listing } : row)),
+  );
+}
+
+/** The caller shows the error. A refusal refetches too: the cached state may be its cause. */
+function useOwnListingMutation({ mutationFn, updateCache = storeListing }) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    meta: { hasInlineError: true },
+    onSuccess: (listing, variables) => updateCache(queryClient, listing, variables),
+    onSettled: () => {
+      queryClient.invalidateQueries({
+        predicate: ({ queryKey }) => AFFECTED_QUERY_ROOTS.includes(queryKey[0]),
+      });
+    },
+  });
+}
+
+/** Takes `{ listingId, content }`, and creates the listing when `listingId` is missing. */
+export function useSaveOwnListing() {
+  const api = useApi();
+  return useOwnListingMutation({
+    mutationFn: ({ listingId, content }) =>
+      listingId
+        ? api.patch(`/listings/${listingId}`, { data: content, schema: UpdateListingResponse })
+        : api.post('/listings', { data: content, schema: CreateListingResponse }),
+  });
+}
+
+export function useSubmitListing() {
+  const api = useApi();
+  return useOwnListingMutation({
+    mutationFn: (listingId) =>
+      api.post(`/listings/${listingId}/submit`, { schema: SubmitListingResponse }),
+  });
+}
+
+export function useCloseListing() {
+  const api = useApi();
+  return useOwnListingMutation({
+    mutationFn: (listingId) =>
+      api.post(`/listings/${listingId}/close`, { schema: CloseListingResponse }),
+    updateCache: (queryClient, listing) => {
+      playSuccessHaptic();
+      storeListing(queryClient, listing);
+    },
+  });
+}
+
+export function useDeleteListing() {
+  const api = useApi();
+  return useOwnListingMutation({
+    mutationFn: (listingId) => api.delete(`/listings/${listingId}`),
+    updateCache: (queryClient, response, listingId) => {
+      queryClient.removeQueries({ queryKey: getListingQueryKey(listingId) });
+      updateCachedRows(queryClient, (rows) => rows.filter((row) => row.id !== listingId));
+    },
+  });
+}
