@@ -37,7 +37,7 @@ const environmentBranches = {
 };
 
 const TEXT_PROP_PATTERN =
-  /^(alt|description|footer|header|hint|label|message|placeholder|subtitle|text|title|aria-label|render\w+|\w+(Component|Hint|Label|Message|Text|Title))$/;
+  /^(accessibilityHint|alt|description|footer|header|hint|label|message|placeholder|subtitle|text|title|aria-label|render\w+|\w+(Component|Label|Message|Text|Title))$/;
 
 const JEST_FILES = ['**/*.test.js', 'test/**'];
 
