@@ -1,6 +1,6 @@
 import mimetypes
 
-from django.http import FileResponse, Http404, HttpResponse
+from django.http import Http404, HttpResponse
 
 from bleibe.media.models import MediaFile, MediaKind
 from bleibe.media.processing import JPEG_MIME
@@ -22,12 +22,14 @@ def build_photo_response(*, storage_key: str, variant: str) -> HttpResponse:
     )
 
 
-def build_document_response(media_file: MediaFile) -> FileResponse:
+def build_document_response(media_file: MediaFile) -> HttpResponse:
     """Serve a document to a reader whom the caller has authorised. It must not be cached."""
-    return FileResponse(
-        get_file_path(media_file).open("rb"),
+    file_name = f"document{mimetypes.guess_extension(media_file.mime)}"
+    return HttpResponse(
+        get_file_path(media_file).read_bytes(),
         content_type=media_file.mime,
-        as_attachment=True,
-        filename=f"document{mimetypes.guess_extension(media_file.mime)}",
-        headers={"Cache-Control": "private, no-store"},
+        headers={
+            "Cache-Control": "private, no-store",
+            "Content-Disposition": f'attachment; filename="{file_name}"',
+        },
     )

@@ -1,4 +1,4 @@
-from django.http import FileResponse
+from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -114,7 +114,7 @@ class DocumentFileView(APIView):
         operation_id="getDocumentFile",
         responses={(200, "application/pdf", "image/jpeg"): OpenApiTypes.BINARY},
     )
-    def get(self, request: AuthenticatedRequest, document_id: int) -> FileResponse:
+    def get(self, request: AuthenticatedRequest, document_id: int) -> HttpResponse:
         """Serves a document to its owner, and to a lister whose access has not ended."""
         document = get_readable_document(user=request.user, document_id=document_id)
         return build_document_response(document.media_file)
