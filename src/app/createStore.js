@@ -4,7 +4,9 @@ import { rememberEnhancer, rememberReducer } from 'redux-remember';
 
 import { draftsReducer } from '../features/drafts/draftsSlice';
 import { languageReducer } from '../features/language/languageSlice';
+import { letterDraftsReducer } from '../features/letters/letterDraftsSlice';
 import { profileEditsReducer } from '../features/profile/profileEditsSlice';
+import { searchReducer } from '../features/search/searchSlice';
 import {
   dataOwnerReducer,
   sessionReducer,
@@ -19,6 +21,8 @@ const STORAGE_PREFIX = 'bleibe.v1.';
 const userReducers = {
   dataOwner: dataOwnerReducer,
   drafts: draftsReducer,
+  search: searchReducer,
+  letterDrafts: letterDraftsReducer,
   profileEdits: profileEditsReducer,
 };
 

@@ -1,0 +1,99 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
+import {
+  ALL_COUNTRIES_BOUNDS,
+  COUNTRY_BOUNDS,
+  getBoundsAround,
+  normalizeBounds,
+} from '../map/bounds';
+import { MapFrame } from '../map/MapFrame';
+import { MarkerPreview } from './MarkerPreview';
+import { buildFilterParams } from './searchParams';
+import { useListingMap } from './searchQueries';
+import { getPointKey, useMapMarkers } from './useMapMarkers';
+import { useResultCountValues } from './useResultCountValues';
+
+const CITY_RADIUS_KM = 9;
+const CIRCLE_MARGIN_FACTOR = 1.1;
+
+function getSearchBounds({ origin, filters: { city, country, radiusKm } }) {
+  if (origin) return getBoundsAround(origin, radiusKm * CIRCLE_MARGIN_FACTOR);
+  if (city) return getBoundsAround(city, CITY_RADIUS_KM);
+  return COUNTRY_BOUNDS[country] ?? ALL_COUNTRIES_BOUNDS;
+}
+
+function MapStatus({ query }) {
+  const { t } = useTranslation();
+  const getCountValues = useResultCountValues();
+  if (query.isError) return <ErrorNotice error={query.error} onRetry={query.refetch} />;
+  if (query.isPaused) return null;
+  let label = t('common.loading');
+  if (query.data?.totalCount === 0) label = t('search.noMatchesInView');
+  else if (query.data) label = t('search.homeCount', getCountValues(query.data));
+  return <Badge tone="overlay" label={label} className="self-center" />;
+}
+
+function AreaMap({ search, initialBounds, onOpenListing }) {
+  const mapRef = useRef(null);
+  const [bounds, setBounds] = useState(initialBounds);
+  const [selectedPointKey, setSelectedPointKey] = useState(null);
+  const filterParams = buildFilterParams(search);
+  const query = useListingMap(filterParams, normalizeBounds(bounds));
+  const selectedMarker = query.data?.markers.find(
+    (marker) => getPointKey(marker) === selectedPointKey,
+  );
+  const clearSelection = () => setSelectedPointKey(null);
+  const markers = useMapMarkers({
+    content: query.data,
+    selectedPointKey,
+    onPressMarker: (marker) => setSelectedPointKey(getPointKey(marker)),
+    onPressCluster: (cluster) => mapRef.current.showBounds(cluster.bounds),
+  });
+
+  return (
+    <View className="mt-1 flex-1">
+      <MapFrame
+        ref={mapRef}
+        className="flex-1"
+        initialBounds={initialBounds}
+        markers={markers}
+        circle={search.origin && { center: search.origin, radiusKm: search.filters.radiusKm }}
+        onBoundsChange={setBounds}
+        onPress={clearSelection}
+      />
+      <View
+        pointerEvents="box-none"
+        className="absolute size-full justify-between gap-2 px-gutter pb-[72px] pt-2"
+      >
+        <MapStatus query={query} />
+        {selectedMarker && (
+          <View key={selectedPointKey} className="mt-auto shrink">
+            <MarkerPreview
+              marker={selectedMarker}
+              filterParams={filterParams}
+              onOpenListing={onOpenListing}
+              onClose={clearSelection}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Another city or radius starts a new map on that area; other filters keep the viewport. */
+export function SearchMap({ search, onOpenListing }) {
+  const initialBounds = getSearchBounds(search);
+  return (
+    <AreaMap
+      key={JSON.stringify(initialBounds)}
+      search={search}
+      initialBounds={initialBounds}
+      onOpenListing={onOpenListing}
+    />
+  );
+}

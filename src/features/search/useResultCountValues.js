@@ -1,0 +1,10 @@
+import { useFormatters } from '../../i18n/useFormatters';
+
+/** Returns the function that gives a page's `count` for plurals, and its `total` for display. */
+export function useResultCountValues() {
+  const { formatNumber } = useFormatters();
+  return ({ totalCount, isTotalCountCapped }) => ({
+    count: totalCount,
+    total: `${formatNumber(totalCount)}${isTotalCountCapped ? '+' : ''}`,
+  });
+}
