@@ -23,10 +23,12 @@ const SIZES = {
 
 /**
  * Shows progress and ignores further taps while `isBusy` is true, or while the promise that
- * `onPress` returns is pending. `className` is for placement only.
+ * `onPress` returns is pending. `detail` is small text after the label. `className` is for
+ * placement only.
  */
 export function Button({
   label,
+  detail,
   accessibilityLabel = label,
   onPress,
   icon,
@@ -44,6 +46,7 @@ export function Button({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      accessibilityHint={detail}
       aria-busy={isInProgress}
       disabled={isDisabled || isInProgress}
       onPress={handlePress}
@@ -66,6 +69,11 @@ export function Button({
       >
         {label}
       </Text>
+      {detail && (
+        <Text variant="caption" weight="medium" color={color} className="shrink">
+          {detail}
+        </Text>
+      )}
     </Pressable>
   );
 }

@@ -1,5 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ApplicantScreen } from '../screens/ApplicantScreen';
+import { ApplicationDetailScreen } from '../screens/ApplicationDetailScreen';
+import { CommutePlaceFormScreen } from '../screens/CommutePlaceFormScreen';
+import { CommutePlacesScreen } from '../screens/CommutePlacesScreen';
+import { ListingDetailScreen } from '../screens/ListingDetailScreen';
+import { ListingInboxScreen } from '../screens/ListingInboxScreen';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator();
@@ -9,6 +15,12 @@ export function MainStack() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
+      <Stack.Screen name="ListingInbox" component={ListingInboxScreen} />
+      <Stack.Screen name="Applicant" component={ApplicantScreen} />
+      <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
+      <Stack.Screen name="CommutePlaces" component={CommutePlacesScreen} />
+      <Stack.Screen name="CommutePlaceForm" component={CommutePlaceFormScreen} />
     </Stack.Navigator>
   );
 }

@@ -75,11 +75,12 @@ export function Sheet({ isVisible, onClose, onHidden, ...panelProps }) {
 }
 
 /** The scrolling content of a `Sheet`. `footer` stays above the keyboard. */
-export function SheetBody({ footer, footerClassName, children }) {
+export function SheetBody({ scrollViewRef, footer, footerClassName, children }) {
   const insets = useSafeAreaInsets();
   return (
     <>
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}
       >

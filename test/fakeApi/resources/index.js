@@ -1,5 +1,8 @@
 import { accountResource } from './account';
+import { applicationsResource } from './applications';
+import { applyResource } from './apply';
 import { citiesResource } from './cities';
+import { commuteResource } from './commute';
 import { listingsResource } from './listings';
 import { mediaResource } from './media';
 import { moderationResource } from './moderation';
@@ -9,7 +12,10 @@ import { profileResource } from './profile';
 /** Each resource has `handlers` by operation id, and may have `createState`. */
 export const resources = [
   accountResource,
+  applicationsResource,
+  applyResource,
   citiesResource,
+  commuteResource,
   listingsResource,
   mediaResource,
   moderationResource,

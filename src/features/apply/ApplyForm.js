@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
+
+import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
+import { OfflineBanner } from '../../components/feedback/OfflineBanner';
+import { SheetBody } from '../../components/modal/Sheet';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { validateLetter } from '../letters/letter';
+import { LetterError } from '../letters/LetterError';
+import { useIsGeneratingLetter } from '../letters/letterMutations';
+import { LetterPreview } from '../letters/LetterPreview';
+import { LetterWriter } from '../letters/LetterWriter';
+import { useLetter } from '../letters/useLetter';
+import { ApplicantSummary } from './ApplicantSummary';
+import { useDocumentSharing } from './useDocumentSharing';
+
+function SendControls({ listingId, sending }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { letter } = useLetter(listingId);
+  const { documentsQuery, sharedIds } = useDocumentSharing(listingId);
+  const isGenerating = useIsGeneratingLetter(listingId);
+  const isReady = Boolean(documentsQuery.data) && !isGenerating && !validateLetter(letter);
+  return (
+    <>
+      <OfflineBanner message={t('apply.offline')} />
+      <LetterError letter={letter} />
+      {isOnline && <ErrorNotice error={sending.error} />}
+      <Button
+        icon="send"
+        label={t('apply.send')}
+        isBusy={sending.isPending}
+        isDisabled={!isOnline || !isReady}
+        onPress={() => sending.mutate({ letter, sharedDocIds: sharedIds })}
+      />
+    </>
+  );
+}
+
+/** @param {{ sending: ReturnType<import('./applyMutations').useSendApplication> }} props */
+export function ApplyForm({ listingId, sending, onEditLetter }) {
+  const navigation = useNavigation();
+  const scrollViewRef = useRef(null);
+  const noteOffsetRef = useRef(0);
+
+  // The sheet shrinks above the keyboard, and the note is the form's only input.
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scrollViewRef.current?.scrollTo({ y: noteOffsetRef.current }),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  function handleNoteLayout({ nativeEvent }) {
+    noteOffsetRef.current = nativeEvent.layout.y;
+  }
+
+  return (
+    <SheetBody
+      scrollViewRef={scrollViewRef}
+      footer={<SendControls listingId={listingId} sending={sending} />}
+    >
+      <ApplicantSummary
+        listingId={listingId}
+        onEditProfile={() => navigation.navigate('CompleteProfile', { listingId })}
+      />
+      <View onLayout={handleNoteLayout}>
+        <LetterWriter
+          listingId={listingId}
+          onQuotaExceeded={() => navigation.navigate('Paywall', { reason: 'letters' })}
+        />
+      </View>
+      <LetterPreview listingId={listingId} onEdit={onEditLetter} />
+    </SheetBody>
+  );
+}
