@@ -1,9 +1,10 @@
 import { parse } from 'date-fns/parse';
 import { Image, Pressable, TextInput, View } from 'react-native';
 
+import products from '../dev/billing/products.json';
 import { PICKER_FORMATS } from '../dev/pickerFormats';
-import { unavailableBilling } from '../src/services/unavailableBilling';
 import { FakeMapView } from './fakeMapView';
+import { PURCHASE_PROOF } from './fixtures/billing';
 
 const DEVICE_POINT = { lat: 52.498765, lng: 13.412345 };
 
@@ -25,14 +26,18 @@ export function createFakeServices() {
     apiUrl: 'https://api.bleibe.test',
     secureStore: createFakeSecureStore(),
     billing: {
-      getProducts: jest.fn(unavailableBilling.getProducts),
-      purchase: jest.fn(unavailableBilling.purchase),
-      restore: jest.fn(unavailableBilling.restore),
+      getProducts: jest.fn().mockResolvedValue(products),
+      purchase: jest.fn().mockResolvedValue({ status: 'purchased', proof: PURCHASE_PROOF }),
+      restore: jest.fn().mockResolvedValue([]),
     },
     files: {
       takePhoto: jest.fn().mockResolvedValue({ status: 'picked', files: [createPickedFile()] }),
       pickImages: jest.fn().mockResolvedValue({ status: 'picked', files: [createPickedFile()] }),
       pickFiles: jest.fn().mockResolvedValue({ status: 'picked', files: [document] }),
+      downloadFile: jest.fn(async ({ fileName }) => ({
+        uri: `file:///cache/${fileName}`,
+        delete: jest.fn(),
+      })),
       openRemoteFile: jest.fn().mockResolvedValue(),
       clearCache: jest.fn().mockResolvedValue(),
     },

@@ -2,7 +2,7 @@ import './preview.css';
 
 import { registerRootComponent } from 'expo';
 
-import { App } from '../../src/app/App';
+import { DevApp } from '../DevApp';
 import ports from '../ports.json';
 import { MAX_PHONE_WIDTH, PhoneFrame } from './PhoneFrame';
 import { createPreviewServices } from './services/createPreviewServices';
@@ -14,5 +14,5 @@ const apiUrl =
 const services = createPreviewServices({ apiUrl });
 
 registerRootComponent(
-  window.innerWidth > MAX_PHONE_WIDTH ? PhoneFrame : () => <App services={services} />,
+  window.innerWidth > MAX_PHONE_WIDTH ? PhoneFrame : () => <DevApp services={services} />,
 );

@@ -1,5 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 
+import { usePurchaseSync } from '../features/billing/billingMutations';
 import { useLanguageSync } from '../features/language/useLanguageSync';
 import { useProfileEditSync } from '../features/profile/profileMutations';
 import { selectToken } from '../features/session/sessionSlice';
@@ -13,5 +14,6 @@ export function SessionTasks() {
   useLiveUpdates({ token, onUnauthorized: () => dispatch(expireSession()) });
   useLanguageSync();
   useProfileEditSync();
+  usePurchaseSync();
   return null;
 }

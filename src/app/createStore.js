@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { rememberEnhancer, rememberReducer } from 'redux-remember';
 
+import { purchasesReducer } from '../features/billing/purchasesSlice';
 import { draftsReducer } from '../features/drafts/draftsSlice';
 import { languageReducer } from '../features/language/languageSlice';
 import { letterDraftsReducer } from '../features/letters/letterDraftsSlice';
@@ -29,6 +30,7 @@ const userReducers = {
 /** Stored slices that belong to the device. */
 const deviceReducers = {
   language: languageReducer,
+  purchases: purchasesReducer,
 };
 
 const combinedReducer = combineReducers({

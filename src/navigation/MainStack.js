@@ -6,6 +6,10 @@ import { CommutePlaceFormScreen } from '../screens/CommutePlaceFormScreen';
 import { CommutePlacesScreen } from '../screens/CommutePlacesScreen';
 import { ListingDetailScreen } from '../screens/ListingDetailScreen';
 import { ListingInboxScreen } from '../screens/ListingInboxScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
+import { ProfileHouseholdScreen } from '../screens/ProfileHouseholdScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
+import { ProfileWorkScreen } from '../screens/ProfileWorkScreen';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator();
@@ -21,6 +25,14 @@ export function MainStack() {
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
       <Stack.Screen name="CommutePlaces" component={CommutePlacesScreen} />
       <Stack.Screen name="CommutePlaceForm" component={CommutePlaceFormScreen} />
+      <Stack.Screen name="CompleteProfile" component={ProfileScreen} />
+      <Stack.Screen name="ProfileWork" component={ProfileWorkScreen} />
+      <Stack.Screen name="ProfileHousehold" component={ProfileHouseholdScreen} />
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
     </Stack.Navigator>
   );
 }

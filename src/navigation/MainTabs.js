@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useBadges } from '../features/badges/badgeQueries';
 import { ApplicationsScreen } from '../screens/ApplicationsScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
 import { SavedScreen } from '../screens/SavedScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { TabBar } from './TabBar';
@@ -19,6 +20,7 @@ export function MainTabs() {
         component={ApplicationsScreen}
         options={{ tabBarBadge: badges?.unseenStatusChangeCount }}
       />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

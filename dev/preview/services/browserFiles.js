@@ -7,14 +7,19 @@ async function readUploadFields({ uri, name, mimeType }) {
   return { sizeBytes: blob.size, formPart: new File([blob], name, { type: mimeType }) };
 }
 
-async function openRemoteFile({ url, token, fileName }) {
+async function downloadFile({ url, token }) {
   const response = await fetch(url, { headers: { Authorization: `Bearer ${token}` } });
   if (!response.ok) {
     throw new Error(`GET ${url} returned status ${response.status}.`);
   }
-  const href = URL.createObjectURL(await response.blob());
-  downloadUrls.push(href);
-  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  const uri = URL.createObjectURL(await response.blob());
+  downloadUrls.push(uri);
+  return { uri, delete: () => URL.revokeObjectURL(uri) };
+}
+
+async function openRemoteFile({ url, token, fileName }) {
+  const { uri } = await downloadFile({ url, token });
+  Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
 }
 
 async function clearCache() {
@@ -23,6 +28,7 @@ async function clearCache() {
 
 export const browserFiles = {
   ...createFilePickers({ readUploadFields }),
+  downloadFile,
   openRemoteFile,
   clearCache,
 };

@@ -1,5 +1,5 @@
 import { location } from '../../../src/services/location';
-import { unavailableBilling } from '../../../src/services/unavailableBilling';
+import { fakeBilling } from '../../billing/fakeBilling';
 import { browserFiles } from './browserFiles';
 import { DatePicker } from './DatePicker';
 import { ImageViewer } from './ImageViewer';
@@ -16,7 +16,7 @@ export function createPreviewServices({ apiUrl }) {
   return {
     apiUrl,
     secureStore,
-    billing: unavailableBilling,
+    billing: fakeBilling,
     files: browserFiles,
     DatePicker,
     ImageViewer,

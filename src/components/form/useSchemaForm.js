@@ -10,6 +10,10 @@ function groupIssuesByField(issues) {
   );
 }
 
+function createFailure(typedValues, error) {
+  return { typedValues, fieldErrors: error.fieldErrors ?? {}, error };
+}
+
 /**
  * Creates the form that `FormProvider` hands to its fields.
  *
@@ -19,10 +23,14 @@ function groupIssuesByField(issues) {
  * @param {(values: object) => Promise<void>} options.onSubmit Receives the parsed values. A
  *   rejection is shown beside its fields, or by `SubmitError`.
  * @param {(typedValues: object) => void} [options.onChange]
+ * @param {import('../../api/ApiError').ApiError} [options.initialError] An earlier refusal of
+ *   `defaultValues`.
  */
-export function useSchemaForm({ schema, defaultValues, onSubmit, onChange }) {
+export function useSchemaForm({ schema, defaultValues, onSubmit, onChange, initialError }) {
   // The last failed submission: { typedValues, fieldErrors, error }.
-  const [failure, setFailure] = useState(null);
+  const [failure, setFailure] = useState(
+    initialError && createFailure(defaultValues, initialError),
+  );
 
   async function submitValues({ value: typedValues }) {
     const result = schema.safeParse(typedValues);
@@ -35,7 +43,7 @@ export function useSchemaForm({ schema, defaultValues, onSubmit, onChange }) {
     try {
       await onSubmit(result.data);
     } catch (error) {
-      setFailure({ typedValues, fieldErrors: error.fieldErrors ?? {}, error });
+      setFailure(createFailure(typedValues, error));
     }
   }
 

@@ -11,7 +11,7 @@ import { useDocumentLabels } from './useDocumentLabels';
 
 /**
  * Opens a JPEG in the image viewer and a PDF in the system's viewer. Render the returned `viewer`.
- * `openingId` is the id of the PDF being downloaded. A failure shows as a toast; with
+ * `openingId` is the id of the document being downloaded. A failure shows as a toast; with
  * `hasInlineError` the caller shows `error`.
  */
 export function useDocumentViewer({ hasInlineError = false } = {}) {
@@ -19,33 +19,42 @@ export function useDocumentViewer({ hasInlineError = false } = {}) {
   const { apiUrl, files, ImageViewer } = useServices();
   const token = useSelector(selectToken);
   const { getKindLabel } = useDocumentLabels();
-  const [imageUrl, setImageUrl] = useState(null);
+  const [imageFile, setImageFile] = useState(null);
 
-  async function openPdf({ url, kind, mime }) {
-    const fileName = `${getKindLabel(kind)}.pdf`;
-    try {
-      await files.openRemoteFile({ url: apiUrl + url, token, fileName, mimeType: mime });
-    } catch (error) {
-      throw new ApiError({ code: 'document_not_opened', message: error.message });
+  async function showDocument({ id, url, kind, mime }) {
+    const request = { url: apiUrl + url, token };
+    if (mime === PDF_MIME_TYPE) {
+      const fileName = `${getKindLabel(kind)}.pdf`;
+      await files.openRemoteFile({ ...request, fileName, mimeType: mime });
+    } else {
+      // Android's image loader would keep a remote image in its disk cache beyond sign-out.
+      setImageFile(await files.downloadFile({ ...request, fileName: `document-${id}.jpg` }));
     }
   }
 
-  const download = useMutation({ mutationFn: openPdf, meta: { hasInlineError } });
+  const download = useMutation({
+    mutationFn: (document) =>
+      showDocument(document).catch(({ message }) => {
+        throw new ApiError({ code: 'document_not_opened', message });
+      }),
+    meta: { hasInlineError },
+  });
 
   function openDocument(document) {
-    if (download.isPending) return;
-    if (document.mime === PDF_MIME_TYPE) download.mutate(document);
-    else setImageUrl(apiUrl + document.url);
+    if (!download.isPending) download.mutate(document);
   }
 
-  // `reload` bypasses the image cache, so that the server checks access each time.
-  const image = { uri: imageUrl, headers: { Authorization: `Bearer ${token}` }, cache: 'reload' };
-  const viewer = imageUrl && (
+  function closeImage() {
+    setImageFile(null);
+    imageFile.delete();
+  }
+
+  const viewer = imageFile && (
     <ImageViewer
-      images={[image]}
+      images={[{ uri: imageFile.uri }]}
       index={0}
       isVisible
-      onClose={() => setImageUrl(null)}
+      onClose={closeImage}
       closeLabel={t('common.close')}
     />
   );

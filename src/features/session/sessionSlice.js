@@ -3,6 +3,9 @@ import { createAction, createSlice } from '@reduxjs/toolkit';
 /** Resets every slice that belongs to one user. */
 export const userDataCleared = createAction('session/userDataCleared');
 
+/** Carries the id of the user whose account the server has deleted. */
+export const accountDeleted = createAction('session/accountDeleted');
+
 const sessionSlice = createSlice({
   name: 'session',
   initialState: { token: null, hasExpired: false },

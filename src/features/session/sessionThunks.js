@@ -54,3 +54,11 @@ export function endSession() {
     await clearTokenAndCaches(dependencies);
   };
 }
+
+/** Signs out at once, also offline. The server revokes the token if it can be reached. */
+export function signOut() {
+  return async (dispatch, getState, { api }) => {
+    const revocation = api.post('/auth/sign-out');
+    await Promise.all([dispatch(endSession()), Promise.allSettled([revocation])]);
+  };
+}

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 
 import { createFilePickers } from './createFilePickers';
-import { clearCache, openRemoteFile } from './fileCache';
+import { clearCache, downloadFile, openRemoteFile } from './fileCache';
 
 function readUploadFields({ uri, name, mimeType }) {
   return { sizeBytes: new File(uri).size, formPart: { uri, name, type: mimeType } };
@@ -9,6 +9,7 @@ function readUploadFields({ uri, name, mimeType }) {
 
 export const deviceFiles = {
   ...createFilePickers({ readUploadFields }),
+  downloadFile,
   openRemoteFile,
   clearCache,
 };

@@ -11,17 +11,25 @@ const ANDROID_VIEWABLE_MIME_TYPES = ['application/pdf', 'image/jpeg', 'text/cale
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 /**
- * Downloads `url` with the session's `token`, and shows the file in the system's viewer or share
- * sheet. Rejects if the server refuses. iOS takes the type from the extension of `fileName`.
+ * Downloads `url` with the session's `token`. Resolves to a file with `uri` and `delete()`, and
+ * rejects if the server refuses.
  */
-export async function openRemoteFile({ url, token, fileName, mimeType }) {
+export async function downloadFile({ url, token, fileName }) {
   const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   const destination = new File(directory, fileName.replace(/[/\\:*?"<>|#%[\]]/g, '_'));
-  const file = await File.downloadFileAsync(url, destination, {
+  return File.downloadFileAsync(url, destination, {
     headers: { Authorization: `Bearer ${token}` },
     idempotent: true,
   });
+}
+
+/**
+ * Downloads a file and shows it in the system's viewer or share sheet. iOS takes the type from the
+ * extension of `fileName`.
+ */
+export async function openRemoteFile({ url, token, fileName, mimeType }) {
+  const file = await downloadFile({ url, token, fileName });
 
   // Android's share sheet lists only apps that send a file, not those that display it.
   if (Platform.OS === 'android' && ANDROID_VIEWABLE_MIME_TYPES.includes(mimeType)) {

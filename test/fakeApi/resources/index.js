@@ -1,6 +1,7 @@
 import { accountResource } from './account';
 import { applicationsResource } from './applications';
 import { applyResource } from './apply';
+import { billingResource } from './billing';
 import { citiesResource } from './cities';
 import { commuteResource } from './commute';
 import { listingsResource } from './listings';
@@ -14,6 +15,7 @@ export const resources = [
   accountResource,
   applicationsResource,
   applyResource,
+  billingResource,
   citiesResource,
   commuteResource,
   listingsResource,

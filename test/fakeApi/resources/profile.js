@@ -43,7 +43,7 @@ export const profileResource = {
       return state.documents.at(-1);
     },
     deleteDocument: ({ params, state }) => {
-      state.documents = state.documents.filter(({ id }) => id !== params.documentId);
+      state.documents = state.documents.filter(({ id }) => id !== params.document_id);
       updateMeter(state);
     },
   },

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+
+const ICONS = {
+  done: { name: 'check-circle', color: 'success-mark' },
+  pending: { name: 'cloud-upload-outline', color: 'warning' },
+  refused: { name: 'alert-circle', color: 'danger' },
+  optional: { name: 'plus', color: 'action' },
+};
+
+/**
+ * The end of a profile row. The whole row is the tap target.
+ * @param {{ status: 'missing' | keyof typeof ICONS }} props
+ */
+export function StepMark({ status }) {
+  const { t } = useTranslation();
+  if (status !== 'missing') return <Icon size="large" {...ICONS[status]} />;
+  return (
+    <View className="rounded-control bg-action px-gap py-2.5">
+      <Text weight="medium" color="surface">
+        {t('profile.add')}
+      </Text>
+    </View>
+  );
+}
