@@ -1726,6 +1726,10 @@ components:
           type: boolean
           readOnly: true
           description: Always false for the lister.
+        statusGroup:
+          allOf:
+          - $ref: '#/components/schemas/StatusGroupEnum'
+          readOnly: true
         role:
           allOf:
           - $ref: '#/components/schemas/ApplicationRole'
@@ -1788,6 +1792,7 @@ components:
       - sharedDocIds
       - sharedDocuments
       - status
+      - statusGroup
       - timeline
       - updatedAt
     ApplicationAction:
@@ -1836,6 +1841,10 @@ components:
           type: boolean
           readOnly: true
           description: Always false for the lister.
+        statusGroup:
+          allOf:
+          - $ref: '#/components/schemas/StatusGroupEnum'
+          readOnly: true
       required:
       - allowedActions
       - createdAt
@@ -1846,6 +1855,7 @@ components:
       - listingId
       - priority
       - status
+      - statusGroup
       - updatedAt
     ApplicationCounts:
       type: object
@@ -3998,6 +4008,12 @@ components:
       - medianColdPerM2
       - minAreaM2
       - sampleSize
+    StatusGroupEnum:
+      enum:
+      - waiting
+      - invited
+      - decided
+      type: string
     TimelineEntry:
       type: object
       properties:

@@ -14,3 +14,14 @@ export function mapPageResults(data, transform) {
   const pages = data.pages.map((page) => ({ ...page, results: transform(page.results) }));
   return { ...data, pages };
 }
+
+/**
+ * Returns infinite-query `data` reduced to the results that match `predicate`, as the placeholder
+ * of a filtered list. Returns undefined if only a page that is not loaded could hold a match.
+ */
+export function filterLoadedPages(data, predicate) {
+  if (!data) return undefined;
+  const filteredData = mapPageResults(data, (results) => results.filter(predicate));
+  const isComplete = data.pages.at(-1).nextCursor === null;
+  return isComplete || getPageResults(filteredData).length > 0 ? filteredData : undefined;
+}

@@ -30,6 +30,9 @@ STATUSES_BY_GROUP: dict[str, Sequence[str]] = {
         ApplicationStatus.WITHDRAWN,
     ],
 }
+GROUP_BY_STATUS = {
+    status: group for group, statuses in STATUSES_BY_GROUP.items() for status in statuses
+}
 
 
 def get_listing_open_to_seeker(*, seeker: User, listing_id: int) -> Listing:

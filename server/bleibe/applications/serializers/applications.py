@@ -12,6 +12,7 @@ from bleibe.applications.models import (
     ListingSnapshot,
     StatusChange,
 )
+from bleibe.applications.selectors import GROUP_BY_STATUS, StatusGroup
 from bleibe.applications.state_machine import (
     ApplicationAction,
     ApplicationRole,
@@ -97,6 +98,11 @@ class ApplicationCardSerializer(ApplicationRowSerializer):
     hasUnseenStatusChange = serializers.SerializerMethodField(
         "get_has_unseen_status_change", help_text="Always false for the lister."
     )
+    statusGroup = serializers.SerializerMethodField("get_status_group")
+
+    @extend_schema_field(serializers.ChoiceField(StatusGroup.choices))
+    def get_status_group(self, application: Application) -> str:
+        return GROUP_BY_STATUS[application.status]
 
     def get_has_unseen_status_change(self, application: Application) -> bool:
         return application.seeker_id == self.user_id and application.has_unseen_status_change

@@ -25,6 +25,14 @@ def test_status_group_filters_the_results_but_not_the_counts(
     assert page["counts"] == {"all": 6, "waiting": 2, "invited": 1, "decided": 3}
 
 
+def test_row_names_its_status_group(seeker, seeker_client):
+    ApplicationFactory(seeker=seeker, status="viewed")
+
+    rows = seeker_client.get("/applications").json()["results"]
+
+    assert [row["statusGroup"] for row in rows] == ["waiting"]
+
+
 def test_unknown_status_group_is_refused(seeker_client):
     assert seeker_client.get("/applications", {"statusGroup": "open"}).status_code == 400
 

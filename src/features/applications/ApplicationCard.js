@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../components/Badge';
+import { ListingSummaryRow } from '../listings/ListingSummaryRow';
+import { ListerNote } from './ListerNote';
+import { StatusBadge } from './StatusBadge';
+
+const NOTE_LINE_COUNT = 2;
+
+export const ApplicationCard = memo(function ApplicationCard({ application }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, listing, listerNote, hasUnseenStatusChange } = application;
+  return (
+    <ListingSummaryRow
+      listing={listing}
+      variant={hasUnseenStatusChange ? 'highlighted' : 'outlined'}
+      onPress={() => navigation.navigate('ApplicationDetail', { applicationId: id })}
+      badge={
+        <>
+          <StatusBadge application={application} />
+          {hasUnseenStatusChange && <Badge tone="warning" label={t('inbox.status.sent')} />}
+        </>
+      }
+      footer={
+        listerNote && <ListerNote note={listerNote} role="seeker" numberOfLines={NOTE_LINE_COUNT} />
+      }
+    />
+  );
+});

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/useFormatters';
+import { STATUS_APPEARANCES } from '../applications/statusAppearances';
+
+function getInitials(displayName) {
+  const words = displayName.split(' ');
+  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+  return outerWords.map((word) => word.charAt(0).toUpperCase()).join('');
+}
+
+function Avatar({ applicant }) {
+  return (
+    <View aria-hidden className="size-touch items-center justify-center rounded-full bg-brand-soft">
+      {applicant ? (
+        <Text weight="medium" color="warning" maxFontSizeMultiplier={1}>
+          {getInitials(applicant.displayName)}
+        </Text>
+      ) : (
+        <Icon name="account-off-outline" color="warning" />
+      )}
+    </View>
+  );
+}
+
+/** Name, occupation, priority and status. `leading` replaces the avatar. */
+export function ApplicantIdentity({ application, leading }) {
+  const { t } = useTranslation();
+  const { formatRelativeDay, joinParts } = useFormatters();
+  const { applicant, priority, status, createdAt } = application;
+  return (
+    <View className="flex-row items-center gap-gap">
+      {leading ?? <Avatar applicant={applicant} />}
+      <View className="flex-1">
+        <Text variant="label">{applicant?.displayName ?? t('inbox.deletedAccount')}</Text>
+        <Text color="muted-strong" numberOfLines={2}>
+          {joinParts([applicant?.occupation, formatRelativeDay(createdAt)])}
+        </Text>
+      </View>
+      <View className="max-w-[45%] items-end gap-1">
+        {priority && <Badge tone="plus" icon="lightning-bolt" label={t('inbox.priority')} />}
+        <Badge
+          tone={status === 'sent' ? 'warning' : STATUS_APPEARANCES[status].tone}
+          label={t(`inbox.status.${status}`)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { showToast } from '../../components/feedback/Toast';
+import { Footer } from '../../components/layout/Footer';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useListing } from '../listings/listingQueries';
+import { CloseListingDialog } from '../ownListings/CloseListingDialog';
+import { useUpdateReceivedApplication } from './inboxMutations';
+import { ReplySheet } from './ReplySheet';
+
+const STATUS_BY_ACTION = { decline: 'declined', accept: 'accepted', invite: 'invited' };
+
+function ReplyButtons({ statuses, onReply }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <Footer className="flex-row flex-wrap">
+      {statuses.map((status, index) => (
+        <Button
+          key={status}
+          variant={status !== 'declined' && index === statuses.length - 1 ? 'primary' : 'secondary'}
+          label={t(`inbox.reply.${status}.open`)}
+          isDisabled={!isOnline}
+          onPress={() => onReply(status)}
+          className={status === 'invited' ? 'w-full' : 'flex-1'}
+        />
+      ))}
+    </Footer>
+  );
+}
+
+/** The replies that the server allows. After an acceptance it offers to close the listing. */
+export function ReplyFooter({ application: { id, listingId, status, applicant, allowedActions } }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { data: listing } = useListing(listingId);
+  const update = useUpdateReceivedApplication(id);
+  const sheet = useDisclosure();
+  const closeDialog = useDisclosure();
+  const [replyStatus, setReplyStatus] = useState('invited');
+  const replyStatuses = Object.keys(STATUS_BY_ACTION)
+    .filter((action) => allowedActions.includes(action))
+    .map((action) => STATUS_BY_ACTION[action]);
+  const canCloseListing = status === 'accepted' && listing?.allowedActions?.includes('close');
+
+  function openSheet(nextStatus) {
+    setReplyStatus(nextStatus);
+    sheet.open();
+  }
+
+  async function sendReply({ listerNote }) {
+    await update.mutateAsync({ status: replyStatus, listerNote });
+    sheet.close();
+    showToast({ message: t('inbox.reply.sent') });
+  }
+
+  return (
+    <>
+      {replyStatuses.length > 0 && <ReplyButtons statuses={replyStatuses} onReply={openSheet} />}
+      {canCloseListing && (
+        <Footer>
+          <Button
+            variant="secondary"
+            label={t('ownListings.close')}
+            isDisabled={!isOnline}
+            onPress={closeDialog.open}
+          />
+        </Footer>
+      )}
+      <ReplySheet
+        status={replyStatus}
+        recipients={applicant?.displayName}
+        draftKey={`application:${id}`}
+        isVisible={sheet.isVisible}
+        onSend={sendReply}
+        onClose={sheet.close}
+        onHidden={() => canCloseListing && closeDialog.open()}
+      />
+      <CloseListingDialog
+        listingId={listingId}
+        cancelLabel={t('inbox.keepListingOpen')}
+        isVisible={closeDialog.isVisible}
+        onClose={closeDialog.close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { UpdateApplicationBody } from '../../api/generated/schemas';
+import { createTextSchema } from '../../components/form/fieldSchemas';
+import { FormProvider } from '../../components/form/FormProvider';
+import { SubmitButton, SubmitError } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { Sheet, SheetBody } from '../../components/modal/Sheet';
+import { Text } from '../../components/Text';
+import { playSuccessHaptic } from '../../utils/haptics';
+import { useDraft } from '../drafts/useDraft';
+
+const replySchema = z.object({
+  listerNote: createTextSchema(UpdateApplicationBody.shape.listerNote),
+});
+
+function ReplyForm({ status, draftKey, onSend }) {
+  const { t } = useTranslation();
+  const { initialDraft, saveDraft, discardDraft } = useDraft(`reply:${status}:${draftKey}`);
+
+  async function sendReply(values) {
+    await onSend(values);
+    discardDraft();
+    playSuccessHaptic();
+  }
+
+  const form = useSchemaForm({
+    schema: replySchema,
+    defaultValues: initialDraft ?? { listerNote: '' },
+    onChange: saveDraft,
+    onSubmit: sendReply,
+  });
+  const footer = (
+    <>
+      <SubmitError />
+      <SubmitButton
+        variant={status === 'declined' ? 'danger' : 'primary'}
+        label={t(`inbox.reply.${status}.send`)}
+      />
+    </>
+  );
+
+  return (
+    <FormProvider form={form}>
+      <SheetBody footer={footer}>
+        <Text color="muted-strong">{t(`inbox.reply.${status}.message`)}</Text>
+        <TextField multiline name="listerNote" label={t('inbox.reply.note')} />
+      </SheetBody>
+    </FormProvider>
+  );
+}
+
+/**
+ * Confirms a reply and takes its note, which is kept under `draftKey` until it is sent.
+ *
+ * @param {object} props
+ * @param {'invited' | 'declined' | 'accepted'} props.status
+ * @param {(values: { listerNote: string | null }) => Promise<void>} props.onSend Closes the sheet.
+ */
+export function ReplySheet({ status, recipients, draftKey, onSend, ...sheetProps }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t(`inbox.reply.${status}.title`)} subtitle={recipients} {...sheetProps}>
+      <ReplyForm key={status} status={status} draftKey={draftKey} onSend={onSend} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,220 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createReceivedApplication } from '../fixtures/applications';
+import { createOwnListing } from '../fixtures/ownListings';
+import { createDocument } from '../fixtures/profile';
+import { navigateTo, renderApp, setNetworkConnected } from '../renderApp';
+
+const findButton = (name) => screen.findByRole('button', { name });
+const pressButton = async (name) => fireEvent.press(await findButton(name));
+const findNoteInput = () => screen.findByLabelText('Note (optional)');
+const getStatuses = (api) => api.state.applications.map(({ status }) => status);
+
+function createApplications(statuses) {
+  return statuses.map((status, index) =>
+    createReceivedApplication({
+      id: String(index + 1),
+      displayName: `Seeker ${index + 1}`,
+      status,
+    }),
+  );
+}
+
+function renderInbox(statuses) {
+  return renderApp({
+    route: 'ListingInbox',
+    params: { listingId: '1' },
+    state: { listings: [createOwnListing()], applications: createApplications(statuses) },
+  });
+}
+
+function renderApplicant(overrides) {
+  const application = createReceivedApplication({ status: 'viewed', ...overrides });
+  return renderApp({
+    route: 'Applicant',
+    params: { applicationId: '1' },
+    state: { listings: [createOwnListing()], applications: [application] },
+  });
+}
+
+describe('the inbox', () => {
+  test('filters by status', async () => {
+    await renderInbox(['sent', 'invited', 'sent']);
+
+    await fireEvent.press(await screen.findByRole('tab', { name: 'Invited 1' }));
+
+    expect(await findButton(/Seeker 2/)).toBeOnTheScreen();
+    expect(screen.queryByText('Seeker 1')).not.toBeOnTheScreen();
+  });
+
+  test('shows a new application on an event, without a refresh', async () => {
+    const { api } = await renderInbox([]);
+    await screen.findByText('No applications yet');
+    api.state.applications.push(...createApplications(['sent']));
+
+    await api.emitEvent({ type: 'application.new', id: '1', listingId: '1' });
+
+    expect(await findButton(/Seeker 1/)).toBeOnTheScreen();
+  });
+
+  test('shows an opened application as viewed', async () => {
+    const { api } = await renderInbox(['sent']);
+
+    await pressButton(/Seeker 1/);
+    await waitFor(() => expect(getStatuses(api)).toEqual(['viewed']));
+    await pressButton('Back');
+
+    expect(await findButton(/Seeker 1.*Viewed/)).toBeOnTheScreen();
+    expect(api.getRequests('updateApplication')).toHaveLength(1);
+  });
+
+  test('counts new applications on the My Listings tab', async () => {
+    await renderInbox(['sent', 'viewed', 'sent']);
+
+    await navigateTo('Search');
+
+    expect(await screen.findByRole('tab', { name: 'My Listings, new: 2' })).toBeOnTheScreen();
+  });
+
+  test('declines the selected applications with one note', async () => {
+    const { api } = await renderInbox(['sent', 'viewed', 'invited']);
+    await fireEvent(await findButton(/Seeker 1/), 'longPress');
+    await fireEvent.press(screen.getByRole('checkbox', { name: /Seeker 3/ }));
+
+    await pressButton('Decline (2)');
+    await fireEvent.changeText(await findNoteInput(), 'Leider vergeben.');
+    await pressButton('Yes, decline');
+
+    expect(await screen.findByRole('tab', { name: 'Declined 2' })).toBeOnTheScreen();
+    expect(api.getRequests('declineApplications')[0].body).toEqual({
+      applicationIds: ['1', '3'],
+      listerNote: 'Leider vergeben.',
+    });
+  });
+
+  test('selects all open ones of 300 applications, also those on later pages', async () => {
+    await renderInbox(['accepted', ...Array(299).fill('sent')]);
+    await pressButton('Select');
+
+    await pressButton('Select all');
+
+    expect(await screen.findByText('Decline (299)')).toBeOnTheScreen();
+  });
+
+  test('leaves the selection, not the screen, on going back', async () => {
+    await renderInbox(['sent']);
+    await pressButton('Select');
+
+    await pressButton('Back');
+
+    expect(await findButton(/Seeker 1/)).toBeOnTheScreen();
+  });
+});
+
+describe('an applicant', () => {
+  test('has an ID on file that is not shared', async () => {
+    await renderApplicant();
+
+    expect(await screen.findByText(/ID on file/)).toBeOnTheScreen();
+  });
+
+  test('opens a shared PDF with the session token', async () => {
+    const { services } = await renderApplicant();
+
+    await pressButton(/Proof of income/);
+
+    await waitFor(() =>
+      expect(services.files.openRemoteFile).toHaveBeenCalledWith(
+        expect.objectContaining({
+          url: `${services.apiUrl}/documents/2/file`,
+          token: 'session-token',
+        }),
+      ),
+    );
+  });
+
+  test('opens a shared JPEG in the image viewer', async () => {
+    await renderApplicant({ sharedDocuments: [createDocument({ mime: 'image/jpeg' })] });
+
+    await pressButton(/Proof of income/);
+
+    expect(await screen.findByTestId('image-viewer')).toBeOnTheScreen();
+  });
+
+  test('is invited with a note', async () => {
+    const { api } = await renderApplicant();
+    await pressButton('Invite to viewing');
+
+    await fireEvent.changeText(await findNoteInput(), 'Freitag um 17 Uhr?');
+    await pressButton('Send invitation');
+
+    expect(await screen.findByText('Your note')).toBeOnTheScreen();
+    expect(api.getRequests('updateApplication')[0].body).toMatchObject({
+      status: 'invited',
+      listerNote: 'Freitag um 17 Uhr?',
+    });
+  });
+
+  test('keeps the note after a failure, also when the sheet is opened again', async () => {
+    const { api } = await renderApplicant();
+    api.refuse('updateApplication', { status: 500, code: 'server_error' });
+    await pressButton('Decline');
+    await fireEvent.changeText(await findNoteInput(), 'Leider vergeben.');
+    await pressButton('Yes, decline');
+    await screen.findByText(/went wrong on our side/);
+
+    await pressButton('Close');
+    await waitFor(() => expect(screen.queryByText('Yes, decline')).not.toBeOnTheScreen());
+    await pressButton('Decline');
+
+    expect(await findNoteInput()).toHaveDisplayValue('Leider vergeben.');
+  });
+
+  test('refuses a note that is too long', async () => {
+    const { api } = await renderApplicant();
+    await pressButton('Invite to viewing');
+
+    await fireEvent.changeText(await findNoteInput(), 'a'.repeat(5000));
+    await pressButton('Send invitation');
+
+    expect(await screen.findByText(/Too long/)).toBeOnTheScreen();
+    expect(getStatuses(api)).toEqual(['viewed']);
+  });
+
+  test('is accepted after a confirmation, and then the listing can be closed', async () => {
+    const { api } = await renderApplicant();
+
+    await pressButton('Accept');
+    expect(getStatuses(api)).toEqual(['viewed']);
+    await pressButton('Yes, accept');
+    await screen.findByRole('heading', { name: 'Close this listing?' });
+    await pressButton('Close listing');
+
+    await waitFor(() => expect(api.state.listings[0].state).toBe('closed'));
+    expect(getStatuses(api)).toEqual(['accepted']);
+  });
+
+  test('cannot be answered while offline', async () => {
+    await renderApplicant();
+    await findButton('Accept');
+
+    await setNetworkConnected(false);
+
+    expect(await findButton('Accept')).toBeDisabled();
+  });
+
+  test('has no documents and no actions after withdrawing', async () => {
+    await renderApplicant({ status: 'withdrawn' });
+
+    expect(await screen.findByText('Access to the documents has ended.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Accept|Decline|Invite/ })).not.toBeOnTheScreen();
+  });
+
+  test('can only be declined after deleting the account', async () => {
+    await renderApplicant({ applicant: null, letterDe: null, allowedActions: ['decline'] });
+
+    expect(await screen.findByText('Deleted account')).toBeOnTheScreen();
+    expect(await findButton('Decline')).toBeEnabled();
+    expect(screen.queryByRole('button', { name: /Accept|Invite/ })).not.toBeOnTheScreen();
+  });
+});
