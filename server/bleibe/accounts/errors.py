@@ -26,3 +26,15 @@ class PlusRequiredError(ApiError):
     status_code = 402
     code = "plus_required"
     message = "This feature is part of Bleibe Plus."
+
+
+class AccountSuspendedError(ApiError):
+    status_code = 403
+    code = "account_suspended"
+    message = "This account is suspended."
+
+
+class ContactUnavailableError(ApiError):
+    status_code = 403
+    code = "contact_unavailable"
+    message = "You cannot contact this person."

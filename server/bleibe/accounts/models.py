@@ -1,6 +1,6 @@
 from django.contrib.auth.base_user import AbstractBaseUser
 from django.db import models
-from django.db.models import Q
+from django.db.models import F, Q
 from django.db.models.functions import Lower
 from django.utils import timezone
 
@@ -33,6 +33,8 @@ class User(AbstractBaseUser):
     plan_expires_at = models.DateTimeField(null=True, blank=True)
     letters_used_month = models.PositiveIntegerField(default=0)
     letters_month_key = models.CharField(max_length=7, blank=True)
+    suspended_at = models.DateTimeField(null=True, blank=True)
+    suspension_reason = models.TextField(blank=True)
     created_at = models.DateTimeField(default=timezone.now)
 
     USERNAME_FIELD = "email"
@@ -47,6 +49,10 @@ class User(AbstractBaseUser):
                 condition=Q(plan=Plan.FREE) | Q(plan_expires_at__isnull=False),
             ),
         ]
+
+    @property
+    def is_suspended(self) -> bool:
+        return self.suspended_at is not None
 
     @property
     def has_plus(self) -> bool:
@@ -77,3 +83,19 @@ class Session(models.Model):
     jti = models.CharField(max_length=32, unique=True)
     created_at = models.DateTimeField(default=timezone.now)
     expires_at = models.DateTimeField(db_index=True)
+
+
+class Block(models.Model):
+    """Stops messages and applications between two users, in both directions."""
+
+    blocker = models.ForeignKey(User, models.CASCADE, related_name="blocks", db_index=False)
+    blocked = models.ForeignKey(User, models.CASCADE, related_name="received_blocks")
+    # How the blocker knows the other user: an applicant's name, or a lister's address.
+    label = models.TextField()
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="block_unique", fields=["blocker", "blocked"]),
+            models.CheckConstraint(name="block_has_two_users", condition=~Q(blocker=F("blocked"))),
+        ]
