@@ -20,12 +20,12 @@ function Submission({ application }) {
   const { t } = useTranslation();
   return (
     <>
-      <LetterSection title={t('inbox.letter')} letter={application.letterDe} />
       <SharedDocuments application={application}>
         {application.hasIdOnFile && (
           <Badge icon={DOCUMENT_ICONS.id} label={t('inbox.idOnFile')} className="self-start" />
         )}
       </SharedDocuments>
+      <LetterSection title={t('inbox.letter')} letter={application.letterDe} />
     </>
   );
 }

@@ -23,12 +23,12 @@ function ApplicationDetail({ query, application }) {
         <AppliedListing application={application} />
         <StatusTimeline application={application} role="seeker" />
         <FullApplication query={query}>
-          <LetterSection title={t('applications.yourLetter')} letter={application.letterDe} />
           <SharedDocuments application={application}>
             {application.allowedActions.includes('share_documents') && (
               <ShareDocumentsButton application={application} />
             )}
           </SharedDocuments>
+          <LetterSection title={t('applications.yourLetter')} letter={application.letterDe} />
         </FullApplication>
       </ScrollContent>
       <ApplicationFooter application={application} />

@@ -147,7 +147,7 @@ describe('an application', () => {
     await fireEvent.press(await screen.findByRole('switch', { name: 'ID' }));
     await pressButton('Save');
 
-    expect(await findButton(/^ID/)).toBeOnTheScreen();
+    expect(await findButton(/ID\s*JPEG/)).toBeOnTheScreen();
     expect(api.getRequests('updateApplication')[0].body).toEqual({ sharedDocIds: ['1', '2'] });
   });
 

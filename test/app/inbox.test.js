@@ -188,7 +188,8 @@ describe('an applicant', () => {
     expect(getStatuses(api)).toEqual(['viewed']);
     await pressButton('Yes, accept');
     await screen.findByRole('heading', { name: 'Close this listing?' });
-    await pressButton('Close listing');
+    // The dialog follows the footer, which has a button of the same name.
+    await fireEvent.press(screen.getAllByRole('button', { name: 'Close listing' }).at(-1));
 
     await waitFor(() => expect(api.state.listings[0].state).toBe('closed'));
     expect(getStatuses(api)).toEqual(['accepted']);

@@ -1,6 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
 import { Card } from '../../components/Card';
-import { QueryView } from '../../components/feedback/QueryView';
 import { Skeleton, SkeletonGroup } from '../../components/feedback/Skeleton';
+import { Text } from '../../components/Text';
 
 function SectionSkeleton() {
   return (
@@ -18,6 +20,12 @@ function SectionSkeleton() {
 
 /** Renders `children`, which need the fields that a list's row lacks, once `query` has them. */
 export function FullApplication({ query, children }) {
+  const { t } = useTranslation();
   if (!query.isPlaceholderData) return children;
-  return <QueryView query={{ isPaused: query.isPaused }} skeleton={<SectionSkeleton />} />;
+  if (!query.isPaused) return <SectionSkeleton />;
+  return (
+    <Text color="muted" className="py-gap text-center">
+      {t('applications.restLoadsOnline')}
+    </Text>
+  );
 }

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 export function ListerNote({ note, role, numberOfLines }) {
   const { t } = useTranslation();
   return (
-    <View className="gap-0.5 rounded-control bg-brand-tint px-gap py-2.5">
+    <View className="gap-0.5 rounded-control border border-brand-soft bg-brand-tint px-gap py-2.5">
       <Text variant="caption" weight="medium" color="muted-strong">
         {t(`applications.noteTitle.${role}`)}
       </Text>
