@@ -230,6 +230,139 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /applications/{application_id}/messages:
+    get:
+      operationId: listMessages
+      description: The application's thread, the newest first. Has no side effect.
+      parameters:
+      - in: path
+        name: application_id
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      tags:
+      - applications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createMessage
+      description: Send a message. A repeated `clientId` answers 200 with the existing
+        message.
+      parameters:
+      - in: path
+        name: application_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - applications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /applications/{application_id}/messages/read:
+    post:
+      operationId: markMessagesRead
+      parameters:
+      - in: path
+        name: application_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - applications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadMarkerRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /applications/{application_id}/reply-translation:
+    post:
+      operationId: translateReply
+      description: Translate an unsent reply into German. Sends nothing.
+      parameters:
+      - in: path
+        name: application_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - applications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReplyInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Translation'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /applications/{application_id}/seen:
     post:
       operationId: markApplicationSeen
@@ -247,6 +380,99 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /applications/{application_id}/viewing:
+    post:
+      operationId: answerViewing
+      description: Confirm or decline the viewing time as the seeker.
+      parameters:
+      - in: path
+        name: application_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - applications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ViewingAnswerInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Application'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: proposeViewing
+      description: Set the viewing time as the lister. Invites the seeker if not yet
+        invited.
+      parameters:
+      - in: path
+        name: application_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - applications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ViewingInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Application'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /applications/{application_id}/viewing.ics:
+    get:
+      operationId: getViewingCalendar
+      parameters:
+      - in: path
+        name: application_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - applications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            text/calendar:
+              schema:
+                type: string
+                format: binary
+          description: ''
         default:
           description: A refusal or a failure.
           content:
@@ -1420,6 +1646,77 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{notification_id}/read:
+    post:
+      operationId: markNotificationRead
+      parameters:
+      - in: path
+        name: notification_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkNotificationsReadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /postcodes/{country}/{postcode}:
     get:
       operationId: listPostcodePlaces
@@ -1571,6 +1868,137 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /saved-searches:
+    get:
+      operationId: listSavedSearches
+      description: Lists all of the user's searches in one page, the newest first.
+      tags:
+      - saved-searches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSearchPage'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createSavedSearch
+      description: Answers 200 with the existing search if one has the same filters.
+      tags:
+      - saved-searches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SavedSearchInputRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSearch'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSearch'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /saved-searches/{search_id}:
+    patch:
+      operationId: updateSavedSearch
+      parameters:
+      - in: path
+        name: search_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - saved-searches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSavedSearchUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSearch'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteSavedSearch
+      parameters:
+      - in: path
+        name: search_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - saved-searches
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /translations:
+    post:
+      operationId: createTranslation
+      description: Translate a text that the user can read into the account's language.
+      tags:
+      - translations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TranslationInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Translation'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     Account:
@@ -1613,6 +2041,9 @@ components:
         isLetterWriterAvailable:
           type: boolean
           readOnly: true
+        isTranslatorAvailable:
+          type: boolean
+          readOnly: true
         createdAt:
           type: string
           format: date-time
@@ -1623,6 +2054,7 @@ components:
       - id
       - isLetterWriterAvailable
       - isModerator
+      - isTranslatorAvailable
       - language
       - monthlyQuota
       - photoLimit
@@ -1716,6 +2148,17 @@ components:
           items:
             $ref: '#/components/schemas/ApplicationAction'
           readOnly: true
+        viewing:
+          allOf:
+          - $ref: '#/components/schemas/Viewing'
+          nullable: true
+          readOnly: true
+          description: Null once the application has ended.
+        hasThread:
+          type: boolean
+          readOnly: true
+        unreadMessageCount:
+          type: integer
         listing:
           $ref: '#/components/schemas/AppliedListing'
         listerNote:
@@ -1779,6 +2222,7 @@ components:
       - documentAccessEndsAt
       - hasDocumentAccess
       - hasIdOnFile
+      - hasThread
       - hasUnseenStatusChange
       - id
       - isListingAvailable
@@ -1794,7 +2238,9 @@ components:
       - status
       - statusGroup
       - timeline
+      - unreadMessageCount
       - updatedAt
+      - viewing
     ApplicationAction:
       enum:
       - view
@@ -1831,6 +2277,17 @@ components:
           items:
             $ref: '#/components/schemas/ApplicationAction'
           readOnly: true
+        viewing:
+          allOf:
+          - $ref: '#/components/schemas/Viewing'
+          nullable: true
+          readOnly: true
+          description: Null once the application has ended.
+        hasThread:
+          type: boolean
+          readOnly: true
+        unreadMessageCount:
+          type: integer
         listing:
           $ref: '#/components/schemas/AppliedListing'
         listerNote:
@@ -1848,6 +2305,7 @@ components:
       required:
       - allowedActions
       - createdAt
+      - hasThread
       - hasUnseenStatusChange
       - id
       - listerNote
@@ -1856,7 +2314,9 @@ components:
       - priority
       - status
       - statusGroup
+      - unreadMessageCount
       - updatedAt
+      - viewing
     ApplicationCounts:
       type: object
       properties:
@@ -2026,8 +2486,17 @@ components:
           type: integer
         newApplicationCount:
           type: integer
+        unreadSeekerMessageCount:
+          type: integer
+        unreadListerMessageCount:
+          type: integer
+        unreadNotificationCount:
+          type: integer
       required:
       - newApplicationCount
+      - unreadListerMessageCount
+      - unreadNotificationCount
+      - unreadSeekerMessageCount
       - unseenStatusChangeCount
     BoundingBox:
       type: object
@@ -2536,6 +3005,17 @@ components:
           items:
             $ref: '#/components/schemas/ApplicationAction'
           readOnly: true
+        viewing:
+          allOf:
+          - $ref: '#/components/schemas/Viewing'
+          nullable: true
+          readOnly: true
+          description: Null once the application has ended.
+        hasThread:
+          type: boolean
+          readOnly: true
+        unreadMessageCount:
+          type: integer
         applicant:
           allOf:
           - $ref: '#/components/schemas/Applicant'
@@ -2548,12 +3028,15 @@ components:
       - allowedActions
       - applicant
       - createdAt
+      - hasThread
       - id
       - listingId
       - priority
       - sharedDocumentCount
       - status
+      - unreadMessageCount
       - updatedAt
+      - viewing
     InboxCounts:
       type: object
       properties:
@@ -3164,6 +3647,15 @@ components:
       - lng
       - verdict
       - warmRent
+    MarkNotificationsReadRequest:
+      type: object
+      properties:
+        newestId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          description: The newest notification that the user saw.
+      required:
+      - newestId
     MarketInsights:
       type: object
       properties:
@@ -3212,6 +3704,228 @@ components:
       - photo
       - document
       type: string
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        clientId:
+          type: string
+        kind:
+          $ref: '#/components/schemas/MessageKind'
+        text:
+          type: string
+          nullable: true
+          description: Null for a viewing step.
+        viewingStartsAt:
+          type: string
+          format: date-time
+          nullable: true
+        isOwn:
+          type: boolean
+          readOnly: true
+        isUnread:
+          type: boolean
+          readOnly: true
+          description: False for an own message.
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/WarningsEnum'
+          readOnly: true
+          description: Empty for an own message.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - clientId
+      - createdAt
+      - id
+      - isOwn
+      - isUnread
+      - kind
+      - text
+      - viewingStartsAt
+      - warnings
+    MessageInputRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          minLength: 1
+          description: Generated by the client, and repeated in a retry.
+          maxLength: 64
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - clientId
+      - text
+    MessageKind:
+      enum:
+      - text
+      - viewing_proposed
+      - viewing_confirmed
+      - viewing_declined
+      type: string
+    MessagePage:
+      type: object
+      description: The base class of a list's response. A subclass declares `results`
+        and any further key.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        canSend:
+          type: boolean
+        timeZone:
+          type: string
+          description: The listing's IANA time zone.
+        readyReplies:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReadyReply'
+          description: Empty for the lister.
+      required:
+      - canSend
+      - nextCursor
+      - readyReplies
+      - results
+      - timeZone
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        kind:
+          $ref: '#/components/schemas/NotificationKind'
+        outcome:
+          allOf:
+          - $ref: '#/components/schemas/NotificationOutcome'
+          nullable: true
+        listingId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          nullable: true
+        applicationId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          nullable: true
+        listing:
+          allOf:
+          - $ref: '#/components/schemas/NotifiedListing'
+          nullable: true
+          description: Null while the listing's content is hidden from the recipient.
+        applicantName:
+          type: string
+          nullable: true
+          description: Set if the recipient is the lister.
+        isRead:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - applicantName
+      - applicationId
+      - createdAt
+      - id
+      - isRead
+      - kind
+      - listing
+      - listingId
+      - outcome
+    NotificationKind:
+      enum:
+      - listing_match
+      - application_status
+      - new_application
+      - viewing_reply
+      - message
+      - review_decision
+      - listing_taken_down
+      - takedown_warning
+      - report_outcome
+      type: string
+    NotificationOutcome:
+      enum:
+      - viewed
+      - invited
+      - declined
+      - accepted
+      - withdrawn
+      - listing_closed
+      - confirmed
+      - cannot_come
+      - rescheduled
+      - approved
+      - rejected
+      - upheld
+      - dismissed
+      type: string
+    NotificationPage:
+      type: object
+      description: The base class of a list's response. A subclass declares `results`
+        and any further key.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required:
+      - nextCursor
+      - results
+    NotifiedListing:
+      type: object
+      description: The nullable numbers are null only in the recipient's own incomplete
+        listing.
+      properties:
+        type:
+          $ref: '#/components/schemas/HomeType'
+        localizedCity:
+          type: string
+          nullable: true
+          readOnly: true
+        district:
+          type: string
+          nullable: true
+        areaM2:
+          type: number
+          format: double
+          nullable: true
+        rooms:
+          type: number
+          format: double
+          nullable: true
+        warmRent:
+          type: number
+          format: double
+          nullable: true
+        currency:
+          $ref: '#/components/schemas/CurrencyEnum'
+        coverPhoto:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          nullable: true
+      required:
+      - areaM2
+      - coverPhoto
+      - currency
+      - district
+      - localizedCity
+      - rooms
+      - type
+      - warmRent
     OfferChecks:
       type: object
       description: A check is null while a value that it needs is missing.
@@ -3386,6 +4100,8 @@ components:
           type: integer
         newApplicationCount:
           type: integer
+        unreadMessageCount:
+          type: integer
       required:
       - allowedActions
       - applicationCount
@@ -3419,6 +4135,7 @@ components:
       - submittedAt
       - takenDownAt
       - type
+      - unreadMessageCount
       - utilities
       - warmRent
     OwnListingPage:
@@ -3636,6 +4353,11 @@ components:
           type: string
           nullable: true
           maxLength: 600
+    PatchedSavedSearchUpdateRequest:
+      type: object
+      properties:
+        isMailEnabled:
+          type: boolean
     Photo:
       type: object
       description: A photo. `url` has at most 1,600 pixels a side, and `cardUrl` is
@@ -3797,6 +4519,29 @@ components:
           maxLength: 100000
       required:
       - proof
+    ReadMarkerRequest:
+      type: object
+      properties:
+        lastMessageId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+      required:
+      - lastMessageId
+    ReadyReply:
+      type: object
+      properties:
+        topic:
+          $ref: '#/components/schemas/TopicEnum'
+        textDe:
+          type: string
+        meaning:
+          type: string
+          nullable: true
+          description: Null if the user reads German.
+      required:
+      - meaning
+      - textDe
+      - topic
     RejectionRequest:
       type: object
       properties:
@@ -3812,6 +4557,15 @@ components:
       required:
       - reason
       - revision
+    ReplyInputRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - text
     ReviewItem:
       type: object
       description: A pending listing in the review queue.
@@ -3980,6 +4734,111 @@ components:
       required:
       - nextCursor
       - results
+    SavedSearch:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        country:
+          allOf:
+          - $ref: '#/components/schemas/CountryEnum'
+          nullable: true
+        city:
+          allOf:
+          - $ref: '#/components/schemas/City'
+          nullable: true
+        types:
+          type: array
+          items:
+            $ref: '#/components/schemas/HomeType'
+        maxWarmRent:
+          type: number
+          format: double
+          nullable: true
+        minArea:
+          type: number
+          format: double
+          nullable: true
+        minRooms:
+          type: number
+          format: double
+          nullable: true
+        availableFrom:
+          type: string
+          format: date
+          nullable: true
+        registration:
+          type: boolean
+        isMailEnabled:
+          type: boolean
+      required:
+      - availableFrom
+      - city
+      - country
+      - id
+      - isMailEnabled
+      - maxWarmRent
+      - minArea
+      - minRooms
+      - registration
+      - types
+    SavedSearchInputRequest:
+      type: object
+      description: The filters of a search, without the user's position, which is
+        never stored.
+      properties:
+        country:
+          $ref: '#/components/schemas/CountryEnum'
+        cityId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        type:
+          type: array
+          items:
+            $ref: '#/components/schemas/HomeType'
+          description: Repeat the parameter for several types.
+          maxItems: 3
+        maxWarmRent:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+        minArea:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+        minRooms:
+          type: number
+          format: double
+          maximum: 20
+          minimum: 1
+        availableFrom:
+          type: string
+          format: date
+          description: Available on or before this date, and not ended by then.
+        registration:
+          type: boolean
+          description: False does not filter.
+    SavedSearchPage:
+      type: object
+      description: The base class of a list's response. A subclass declares `results`
+        and any further key.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedSearch'
+        maxSearchCount:
+          type: integer
+      required:
+      - maxSearchCount
+      - nextCursor
+      - results
     Session:
       type: object
       properties:
@@ -4033,6 +4892,44 @@ components:
       - isCausedByClosing
       - listerNote
       - status
+    TopicEnum:
+      enum:
+      - confirm
+      - reschedule
+      - thank
+      type: string
+    Translation:
+      type: object
+      properties:
+        translation:
+          type: string
+      required:
+      - translation
+    TranslationInputRequest:
+      type: object
+      properties:
+        sourceKind:
+          $ref: '#/components/schemas/TranslationSource'
+        sourceId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          description: A listing's, application's or message's id.
+        timelineIndex:
+          type: integer
+          maximum: 100
+          minimum: 0
+          description: Selects a lister's note from the timeline. The default is the
+            latest entry.
+      required:
+      - sourceId
+      - sourceKind
+    TranslationSource:
+      enum:
+      - listing_description
+      - reject_reason
+      - lister_note
+      - message
+      type: string
     TravelMode:
       enum:
       - transit
@@ -4110,6 +5007,81 @@ components:
       required:
       - code
       - email
+    Viewing:
+      type: object
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+          description: The listing's IANA time zone.
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ViewingStatus'
+          description: The seeker's answer.
+        isPast:
+          type: boolean
+      required:
+      - endsAt
+      - isPast
+      - startsAt
+      - status
+      - timeZone
+    ViewingAnswer:
+      enum:
+      - confirmed
+      - declined
+      type: string
+    ViewingAnswerInputRequest:
+      type: object
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+          description: The time that is answered.
+        status:
+          $ref: '#/components/schemas/ViewingAnswer'
+      required:
+      - startsAt
+      - status
+    ViewingInputRequest:
+      type: object
+      description: '`date` and `time` are in the listing''s time zone.'
+      properties:
+        date:
+          type: string
+          format: date
+        time:
+          type: string
+          format: time
+          description: HH:MM
+        listerNote:
+          type: string
+          nullable: true
+          description: The invitation's note. Ignored if the seeker is already invited.
+          maxLength: 1000
+      required:
+      - date
+      - time
+    ViewingStatus:
+      enum:
+      - proposed
+      - confirmed
+      - declined
+      type: string
+    WarningsEnum:
+      enum:
+      - payment_before_viewing
+      - keys_by_post
+      - irreversible_payment
+      - lister_abroad
+      - iban
+      - discrimination
+      type: string
   securitySchemes:
     sessionToken:
       type: http

@@ -10,3 +10,11 @@ def get_required_value(name: str) -> str:
     if not value:
         raise ImproperlyConfigured(f"Set the {name} environment variable")
     return value
+
+
+def get_public_url(allowed_hosts: list[str]) -> str:
+    """Return `PUBLIC_URL`, or else the first exact name in `allowed_hosts` over HTTPS."""
+    exact_hosts = [host for host in allowed_hosts if host != "*" and not host.startswith(".")]
+    if exact_hosts and not env.str("PUBLIC_URL", default=""):
+        return f"https://{exact_hosts[0]}"
+    return get_required_value("PUBLIC_URL").rstrip("/")

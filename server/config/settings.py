@@ -7,13 +7,15 @@ from typing import Any
 import django_stubs_ext
 from celery.schedules import crontab
 
-from config.environment import env, get_required_value
+from config.environment import env, get_public_url, get_required_value
 
 # Makes Django's and DRF's generic classes subscriptable at run time.
 django_stubs_ext.monkeypatch()
 
 SECRET_KEY = get_required_value("SECRET_KEY")
 ALLOWED_HOSTS = [host.strip() for host in get_required_value("ALLOWED_HOSTS").split(",")]
+# The start of links in mail.
+PUBLIC_URL = get_public_url(ALLOWED_HOSTS)
 DATA_DIRECTORY = Path(get_required_value("DATA_DIRECTORY")).resolve()
 REDIS_URL = env.str("REDIS_URL", default="")
 LETTER_MODEL_URL = env.str("LETTER_MODEL_URL", default="")
@@ -22,6 +24,8 @@ PURCHASE_VERIFIER = env.str("PURCHASE_VERIFIER", default="")
 
 # The dotted path of a `bleibe.letters.services.LetterWriter`. Empty means that there is none.
 LETTER_WRITER = "bleibe.letters.model_writer.write_letter" if LETTER_MODEL_URL else ""
+# The dotted path of a `bleibe.translations.services.Translator`. Empty means that there is none.
+TRANSLATOR = "bleibe.translations.model_translator.translate_text" if LETTER_MODEL_URL else ""
 # Bounds the wait for a free slot, the request and its retry together.
 LETTER_MODEL_TIMEOUT_SECONDS = 60
 LETTER_MODEL_CONCURRENCY_LIMIT = env.int("LETTER_MODEL_CONCURRENCY_LIMIT", default=4)
@@ -41,9 +45,13 @@ INSTALLED_APPS = [
     "bleibe.profiles",
     "bleibe.city_stats",
     "bleibe.listings",
+    "bleibe.notifications",
     "bleibe.applications",
     "bleibe.commute",
     "bleibe.letters",
+    "bleibe.replies",
+    "bleibe.translations",
+    "bleibe.alerts",
     "bleibe.moderation",
     "bleibe.account_data",
 ]
@@ -56,6 +64,7 @@ MIDDLEWARE = [
 ]
 
 ROOT_URLCONF = "config.urls"
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 APPEND_SLASH = False
 TIME_ZONE = "Europe/Berlin"
 # Texts for users come from the JSON catalogs, and the app translates error codes.
@@ -145,6 +154,9 @@ THROTTLE_RATES = {
     "report_purchase": "60/hour",
     "create_letter": "60/hour",
     "create_application": "100/hour",
+    "create_message": "300/hour",
+    "change_viewing": "200/hour",
+    "create_translation": "120/hour",
     "upload_media": "300/hour",
 }
 
@@ -179,6 +191,10 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "ApplicationRole": "bleibe.applications.state_machine.ApplicationRole",
         "ApplicationStatus": "bleibe.applications.models.ApplicationStatus",
         "ApplicationTargetStatus": "bleibe.applications.serializers.requests.TARGET_STATUSES",
+        "ViewingStatus": "bleibe.applications.threads.ViewingStatus",
+        "ViewingAnswer": "bleibe.replies.serializers.VIEWING_ANSWERS",
+        "MessageKind": "bleibe.replies.models.MessageKind",
+        "TranslationSource": "bleibe.translations.sources.SourceKind",
         "DocumentKind": "bleibe.profiles.models.DocumentKind",
         "ProfilePart": "bleibe.profiles.completeness.ProfilePart",
         "HomeType": "bleibe.city_stats.models.HomeType",
@@ -188,6 +204,8 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "ListingState": "bleibe.listings.models.ListingState",
         "MediaKind": "bleibe.media.models.MediaKind",
         "TravelMode": "bleibe.commute.models.TravelMode",
+        "NotificationKind": "bleibe.notifications.models.NotificationKind",
+        "NotificationOutcome": "bleibe.notifications.models.NotificationOutcome",
         "ListingAction": "bleibe.listings.transitions.ListingAction",
     },
     "PATH_CONVERTER_OVERRIDES": {"id": str},
@@ -212,9 +230,25 @@ CELERY_BEAT_SCHEDULE = {
         "task": "bleibe.media.tasks.delete_unattached_files",
         "schedule": crontab(hour=3, minute=45),
     },
+    "queue-alert-mails": {
+        "task": "bleibe.alerts.tasks.queue_alert_mails",
+        "schedule": timedelta(minutes=1),
+    },
     "send-queued-mail": {
         "task": "bleibe.outbox.tasks.send_queued_mail",
         "schedule": timedelta(seconds=10),
+    },
+    "delete-old-notifications": {
+        "task": "bleibe.notifications.tasks.delete_old_notifications",
+        "schedule": crontab(hour=3, minute=15),
+    },
+    "mail-unread-messages": {
+        "task": "bleibe.replies.tasks.mail_unread_messages",
+        "schedule": timedelta(minutes=1),
+    },
+    "delete-expired-translations": {
+        "task": "bleibe.translations.tasks.delete_expired_translations",
+        "schedule": crontab(hour=3, minute=15),
     },
     "recompute-city-stats": {
         "task": "bleibe.listings.tasks.recompute_city_stats",

@@ -12,6 +12,10 @@ urlpatterns = [
     path("", include("bleibe.applications.urls")),
     path("", include("bleibe.commute.urls")),
     path("", include("bleibe.letters.urls")),
+    path("", include("bleibe.replies.urls")),
+    path("", include("bleibe.translations.urls")),
+    path("", include("bleibe.notifications.urls")),
+    path("", include("bleibe.alerts.urls")),
     path("", include("bleibe.moderation.urls")),
     path("", include("bleibe.account_data.urls")),
 ]

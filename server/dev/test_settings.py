@@ -9,6 +9,7 @@ _data_directory = tempfile.TemporaryDirectory(prefix="bleibe-test-")
 os.environ.update(
     SECRET_KEY="test-only-secret-key-that-protects-nothing-at-all",
     ALLOWED_HOSTS="testserver,localhost,127.0.0.1",
+    PUBLIC_URL="",
     DATA_DIRECTORY=_data_directory.name,
     EMAIL_URL="memorymail://",
     DEFAULT_FROM_EMAIL="Bleibe <hello@bleibe.test>",

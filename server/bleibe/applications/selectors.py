@@ -9,9 +9,11 @@ from bleibe.accounts.models import User
 from bleibe.applications.errors import OwnListingError
 from bleibe.applications.models import Application, ApplicationStatus
 from bleibe.applications.state_machine import UNANSWERED_STATUSES
+from bleibe.applications.threads import select_thread_fields
 from bleibe.core.pagination import Page, paginate
 from bleibe.listings.models import Listing
 from bleibe.listings.selectors.access import get_available_listing
+from bleibe.notifications.selectors import count_unread_notifications
 from bleibe.profiles.models import Document
 
 
@@ -46,9 +48,9 @@ def get_application(*, user: User, application_id: int) -> Application:
     """Return an application of which `user` is the seeker or the lister, or raise a 404."""
     applications = Application.objects.filter(Q(seeker=user) | Q(listing__owner=user))
     return get_object_or_404(
-        applications.select_related(
-            "applicant", "listing", "listing_snapshot__cover_photo"
-        ).prefetch_related(
+        select_thread_fields(applications, user=user)
+        .select_related("applicant", "listing_snapshot__cover_photo")
+        .prefetch_related(
             Prefetch("shared_documents", Document.objects.select_related("media_file"))
         ),
         pk=application_id,
@@ -62,6 +64,7 @@ def list_sent_applications(
     applications = seeker.applications.select_related("listing_snapshot__cover_photo")
     if status_group:
         applications = applications.filter(status__in=STATUSES_BY_GROUP[status_group])
+    applications = select_thread_fields(applications, user=seeker)
     return paginate(applications, ordering=("-updated_at", "-id"), cursor=cursor)
 
 
@@ -74,6 +77,7 @@ def list_inbox_applications(
     )
     if status:
         applications = applications.filter(status=status)
+    applications = select_thread_fields(applications, user=listing.owner)
     return paginate(applications, ordering=("-priority", "id"), cursor=cursor)
 
 
@@ -92,9 +96,15 @@ def get_badge_counts(*, user: User) -> dict[str, int]:
     new_applications = Application.objects.filter(
         listing__owner=user, status=ApplicationStatus.SENT
     )
+    unread_messages = user.received_messages.filter(is_read=False)
     return {
         "unseen_status_change_count": unseen_changes.count(),
         "new_application_count": new_applications.count(),
+        **unread_messages.aggregate(
+            unread_seeker_message_count=Count("pk", filter=Q(application__seeker=user)),
+            unread_lister_message_count=Count("pk", filter=~Q(application__seeker=user)),
+        ),
+        "unread_notification_count": count_unread_notifications(user=user),
     }
 
 

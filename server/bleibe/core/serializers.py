@@ -36,6 +36,16 @@ class MoneyField(serializers.DecimalField):
         )
 
 
+class OptionalChoiceField(serializers.ChoiceField):
+    """An output field for a column with choices, whose blank value is null in JSON."""
+
+    def __init__(self, choices: Any, **kwargs: Any) -> None:
+        super().__init__(choices, allow_null=True, **kwargs)
+
+    def to_representation(self, value: str) -> str | None:
+        return value or None
+
+
 class FieldErrorSerializer(serializers.Serializer[Any]):
     code = serializers.CharField()
     message = serializers.CharField()

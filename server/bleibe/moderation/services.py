@@ -1,12 +1,15 @@
 from django.db import transaction
 
 from bleibe.accounts.models import User
+from bleibe.alerts.tasks import alert_matching_users
 from bleibe.core.catalogs import load_catalog
 from bleibe.listings.errors import RevisionConflictError
 from bleibe.listings.models import Listing
 from bleibe.listings.services.lifecycle import mark_listing_published, mark_listing_rejected
 from bleibe.moderation.errors import OwnListingDecisionError
 from bleibe.moderation.models import Decision, Outcome
+from bleibe.notifications.models import NotificationKind
+from bleibe.notifications.services import create_notifications
 from bleibe.outbox.services import queue_mail
 from bleibe.realtime.events import publish_event
 
@@ -14,8 +17,12 @@ from bleibe.realtime.events import publish_event
 @transaction.atomic
 def approve_listing(*, listing: Listing, moderator: User, revision: int) -> None:
     _require_decidable(listing=listing, moderator=moderator, revision=revision)
+    is_first_publication = listing.published_at is None
     mark_listing_published(listing=listing)
     _notify_owner(_record_decision(listing=listing, moderator=moderator, outcome=Outcome.APPROVED))
+    if is_first_publication:
+        # `robust` logs a broker failure instead of failing an approval that has committed.
+        transaction.on_commit(lambda: alert_matching_users.delay(listing.pk), robust=True)
 
 
 @transaction.atomic
@@ -56,6 +63,12 @@ def _notify_owner(decision: Decision) -> None:
         user_id=listing.owner_id,
         subject=catalog.format_text(f"{decision.outcome}_subject"),
         body=catalog.format_text(f"{decision.outcome}_body", **values),
+    )
+    create_notifications(
+        user_ids=[listing.owner_id],
+        kind=NotificationKind.REVIEW_DECISION,
+        outcome=decision.outcome,
+        listing_id=listing.pk,
     )
     publish_event(
         user_ids=[listing.owner_id],

@@ -11,5 +11,6 @@ class QueuedMail(models.Model):
     )
     subject = models.TextField()
     body = models.TextField()
+    unsubscribe_url = models.TextField(blank=True)
     attempt_count = models.PositiveSmallIntegerField(default=0)
     next_attempt_at = models.DateTimeField(default=timezone.now, db_index=True)

@@ -16,10 +16,15 @@ FIRST_RETRY_DELAY = timedelta(minutes=1)
 MAX_ATTEMPT_COUNT = 12
 
 
-def queue_mail(*, user_id: int, subject: str, body: str) -> None:
+def queue_mail(*, user_id: int, subject: str, body: str, unsubscribe_url: str = "") -> None:
     """Queue a plain-text mail. Call it inside the transaction of the action that it reports."""
     # `subject` may hold users' text, and a header must not contain a line break.
-    QueuedMail.objects.create(user_id=user_id, subject=" ".join(subject.split()), body=body)
+    QueuedMail.objects.create(
+        user_id=user_id,
+        subject=" ".join(subject.split()),
+        body=body,
+        unsubscribe_url=unsubscribe_url,
+    )
 
 
 def send_due_mail() -> None:
@@ -47,8 +52,13 @@ def _claim_attempt(mail: QueuedMail) -> bool:
 
 
 def _send_mail(mail: QueuedMail, connection: BaseEmailBackend) -> None:
+    message = EmailMessage(mail.subject, mail.body, to=[mail.user.email], connection=connection)
+    if mail.unsubscribe_url:
+        # One-click unsubscription, RFC 8058.
+        message.extra_headers["List-Unsubscribe"] = f"<{mail.unsubscribe_url}>"
+        message.extra_headers["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
     try:
-        EmailMessage(mail.subject, mail.body, to=[mail.user.email], connection=connection).send()
+        message.send()
     except (SMTPRecipientsRefused, SMTPResponseException) as error:
         attempt_number = mail.attempt_count + 1
         # The error's text can quote the address or the mail, so only its type is logged.

@@ -2,23 +2,30 @@
 
 import io
 import json
+from datetime import timedelta
+from urllib.parse import urlsplit
 
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
+from django.utils import timezone
 from PIL import Image
 
 from bleibe.accounts.tests.sign_in_steps import EMAIL, obtain_code
+from bleibe.alerts.tests.factories import create_saved_search
+from bleibe.alerts.unsubscribe import build_unsubscribe_url
 from bleibe.applications.tests.factories import LETTER, ApplicationFactory
 from bleibe.commute.models import CommutePlace
 from bleibe.listings.tests.factories import ListingFactory
 from bleibe.media.services import create_media_file
 from bleibe.media.tests.factories import PDF_CONTENT, DocumentFileFactory, PhotoFileFactory
 from bleibe.profiles.tests.factories import SeekerFactory
+from bleibe.replies.tests.factories import MessageFactory, ViewingFactory
 
 
 @pytest.fixture(autouse=True)
 def _configure_fakes(db, settings):
     settings.LETTER_WRITER = "dev.fixed_letter.write_fixed_letter"
+    settings.TRANSLATOR = "dev.fixed_translation.translate_from_phrasebook"
     settings.PURCHASE_VERIFIER = "dev.purchases.verify_fake_purchase"
 
 
@@ -58,6 +65,40 @@ def application(sent_application):
 @pytest.fixture
 def listing(sent_application):
     return str(sent_application.listing_id)
+
+
+@pytest.fixture
+def viewing(seeker, lister):
+    return ViewingFactory(
+        application__seeker=seeker,
+        application__listing=ListingFactory(owner=lister),
+        application__lister_note="Bis bald.",
+    )
+
+
+@pytest.fixture
+def invitation(viewing):
+    return str(viewing.application_id)
+
+
+@pytest.fixture
+def viewing_start(viewing):
+    return viewing.starts_at.isoformat()
+
+
+@pytest.fixture
+def next_week():
+    return (timezone.localdate() + timedelta(days=7)).isoformat()
+
+
+@pytest.fixture
+def thread_message(viewing):
+    return str(MessageFactory(application=viewing.application).pk)
+
+
+@pytest.fixture
+def rejected_listing(lister):
+    return str(ListingFactory(owner=lister, rejected=True).pk)
 
 
 @pytest.fixture
@@ -111,6 +152,21 @@ def pdf_upload():
 def commute_place(seeker):
     place = CommutePlace.objects.create(user=seeker, label="Work", mode="car", lat=52.5, lng=13.4)
     return str(place.pk)
+
+
+@pytest.fixture
+def notification(seeker, listing):
+    return str(seeker.notifications.create(kind="listing_match", listing_id=listing).pk)
+
+
+@pytest.fixture
+def saved_search(seeker):
+    return str(create_saved_search(seeker).pk)
+
+
+@pytest.fixture
+def unsubscribe_path(seeker):
+    return urlsplit(build_unsubscribe_url(user_id=seeker.pk)).path
 
 
 @pytest.fixture

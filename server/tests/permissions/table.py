@@ -24,10 +24,20 @@ def allow_lister(status):
     return (401, 404, 404, status, 404)
 
 
+def allow_parties(status):
+    return (401, 404, status, status, 404)
+
+
 def allow_moderator(status):
     return (401, 403, 403, 403, status)
 
 
+def build_source(source_kind, source_id):
+    return {"sourceKind": source_kind, "sourceId": source_id}
+
+
+VIEWING = {"date": "{next_week}", "time": "17:30"}
+VIEWING_ANSWER = {"startsAt": "{viewing_start}", "status": "confirmed"}
 APPLICATION = {
     "listingId": "{listing}",
     "letterDe": "{letter}",
@@ -100,6 +110,32 @@ TABLE = [
         allow_lister(200),
         {"applicationIds": ["{application}"]},
     ),
+    # Notifications and alerts
+    ("GET /notifications", allow_users(200)),
+    ("POST /notifications/read", allow_users(204), {"newestId": "{notification}"}),
+    ("POST /notifications/{notification}/read", allow_seeker(204)),
+    ("GET /saved-searches", allow_users(200)),
+    ("POST /saved-searches", allow_users(201), {"country": "AT"}),
+    ("PATCH /saved-searches/{saved_search}", allow_seeker(200), {"isMailEnabled": False}),
+    ("DELETE /saved-searches/{saved_search}", allow_seeker(204)),
+    ("GET {unsubscribe_path}", allow_everyone(200)),
+    ("POST {unsubscribe_path}", allow_everyone(200)),
+    # Replies and translations
+    ("GET /applications/{invitation}/messages", allow_parties(200)),
+    (
+        "POST /applications/{invitation}/messages",
+        allow_parties(201),
+        {"clientId": "1", "text": "Ja"},
+    ),
+    ("POST /applications/{invitation}/messages/read", allow_parties(204), {"lastMessageId": "1"}),
+    ("PUT /applications/{invitation}/viewing", (401, 404, 403, 200, 404), VIEWING),
+    ("POST /applications/{invitation}/viewing", (401, 404, 200, 403, 404), VIEWING_ANSWER),
+    ("GET /applications/{invitation}/viewing.ics", allow_parties(200)),
+    ("POST /applications/{invitation}/reply-translation", allow_parties(200), {"text": "Yes"}),
+    ("POST /translations", allow_users(200), build_source("listing_description", "{listing}")),
+    ("POST /translations", allow_lister(200), build_source("reject_reason", "{rejected_listing}")),
+    ("POST /translations", allow_parties(200), build_source("lister_note", "{invitation}")),
+    ("POST /translations", allow_parties(200), build_source("message", "{thread_message}")),
     # Moderation
     ("GET /moderation/listings", allow_moderator(200)),
     ("POST /moderation/listings/{pending_listing}/approve", allow_moderator(200), {"revision": 1}),

@@ -13,12 +13,14 @@ from bleibe.applications.models import (
     StatusChange,
 )
 from bleibe.applications.selectors import GROUP_BY_STATUS, StatusGroup
+from bleibe.applications.serializers.viewings import ViewingSerializer
 from bleibe.applications.state_machine import (
     ApplicationAction,
     ApplicationRole,
     get_allowed_actions,
     get_role,
 )
+from bleibe.applications.threads import get_active_viewing, is_thread_active
 from bleibe.city_stats.models import HomeType
 from bleibe.core.pagination import PageSerializer
 from bleibe.core.serializers import IdField, MoneyField
@@ -80,6 +82,9 @@ class ApplicationRowSerializer(serializers.Serializer[Application]):
         source="updated_at", help_text="The latest status change."
     )
     allowedActions = serializers.SerializerMethodField("get_allowed_actions")
+    viewing = serializers.SerializerMethodField(help_text="Null once the application has ended.")
+    hasThread = serializers.SerializerMethodField("get_has_thread")
+    unreadMessageCount = serializers.IntegerField(source="unread_message_count")
 
     @property
     def user_id(self) -> int:
@@ -90,6 +95,14 @@ class ApplicationRowSerializer(serializers.Serializer[Application]):
     )
     def get_allowed_actions(self, application: Application) -> list[ApplicationAction]:
         return get_allowed_actions(application, user_id=self.user_id)
+
+    @extend_schema_field(ViewingSerializer(allow_null=True))
+    def get_viewing(self, application: Application) -> dict[str, Any] | None:
+        viewing = get_active_viewing(application)
+        return ViewingSerializer(viewing).data if viewing else None
+
+    def get_has_thread(self, application: Any) -> bool:
+        return is_thread_active(application) or application.has_messages
 
 
 class ApplicationCardSerializer(ApplicationRowSerializer):
@@ -156,3 +169,6 @@ class ApplicationPageSerializer(PageSerializer):
 class BadgesSerializer(serializers.Serializer[Any]):
     unseenStatusChangeCount = serializers.IntegerField(source="unseen_status_change_count")
     newApplicationCount = serializers.IntegerField(source="new_application_count")
+    unreadSeekerMessageCount = serializers.IntegerField(source="unread_seeker_message_count")
+    unreadListerMessageCount = serializers.IntegerField(source="unread_lister_message_count")
+    unreadNotificationCount = serializers.IntegerField(source="unread_notification_count")

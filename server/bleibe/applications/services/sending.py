@@ -13,6 +13,7 @@ from bleibe.applications.models import (
     ApplicationStatus,
     ListingSnapshot,
 )
+from bleibe.applications.notifications import notify_new_application
 from bleibe.applications.selectors import get_listing_open_to_seeker
 from bleibe.applications.state_machine import ApplicationAction, get_allowed_actions
 from bleibe.core.errors import ForbiddenError, InvalidFieldError
@@ -65,6 +66,7 @@ def send_application(
     listing_snapshot.application = application
     listing_snapshot.save(force_insert=True)
     publish_new_event(application)
+    notify_new_application(application)
     return application, True
 
 

@@ -10,6 +10,7 @@ from bleibe.applications.errors import InvalidApplicationStatusError
 from bleibe.applications.events import publish_status_event
 from bleibe.applications.mail import queue_status_mail
 from bleibe.applications.models import Application, ApplicationStatus, StatusChange
+from bleibe.applications.notifications import notify_status_change
 from bleibe.applications.state_machine import (
     TRANSITION_BY_TARGET_STATUS,
     ApplicationRole,
@@ -18,6 +19,8 @@ from bleibe.applications.state_machine import (
 )
 from bleibe.core.errors import ForbiddenError
 from bleibe.listings.models import Listing
+from bleibe.notifications.models import NotificationKind
+from bleibe.notifications.services import mark_application_notifications_read
 
 
 @transaction.atomic
@@ -33,6 +36,9 @@ def change_status(
     applications = Application.objects.filter(pk=application.pk)
     if not apply_status(applications=applications, status=status, lister_note=lister_note):
         raise InvalidApplicationStatusError
+    mark_application_notifications_read(
+        user_id=user.pk, application_id=application.pk, kinds=[NotificationKind.NEW_APPLICATION]
+    )
     if status == ApplicationStatus.WITHDRAWN:
         end_document_access(applications=applications)
 
@@ -52,6 +58,9 @@ def mark_status_seen(*, application: Application, user: User) -> None:
     if application.seeker_id != user.pk:
         raise ForbiddenError
     Application.objects.filter(pk=application.pk).update(has_unseen_status_change=False)
+    mark_application_notifications_read(
+        user_id=user.pk, application_id=application.pk, kinds=[NotificationKind.APPLICATION_STATUS]
+    )
 
 
 def end_document_access(*, applications: QuerySet[Application]) -> None:
@@ -98,5 +107,6 @@ def apply_status(
     for change in changes:
         change.application.status = status
         publish_status_event(change.application)
+        notify_status_change(change)
         queue_status_mail(change)
     return application_ids

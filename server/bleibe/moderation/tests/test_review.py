@@ -144,5 +144,6 @@ def test_owner_gets_the_new_state_as_an_event(
         approve(moderator_client, listing)
 
     assert published_events == [
-        (listing.owner_id, {"type": "listing.state", "id": str(listing.pk), "state": "published"})
+        (listing.owner_id, {"type": "notification.new", "kind": "review_decision"}),
+        (listing.owner_id, {"type": "listing.state", "id": str(listing.pk), "state": "published"}),
     ]

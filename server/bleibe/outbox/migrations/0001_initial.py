@@ -25,6 +25,7 @@ class Migration(migrations.Migration):
                 ),
                 ("subject", models.TextField()),
                 ("body", models.TextField()),
+                ("unsubscribe_url", models.TextField(blank=True)),
                 ("attempt_count", models.PositiveSmallIntegerField(default=0)),
                 (
                     "next_attempt_at",

@@ -1,0 +1,8 @@
+from bleibe.alerts.models import MAX_SAVED_SEARCH_COUNT
+from bleibe.core.errors import ApiError
+
+
+class SavedSearchLimitError(ApiError):
+    status_code = 409
+    code = "saved_search_limit"
+    message = f"An account can have at most {MAX_SAVED_SEARCH_COUNT} saved searches."

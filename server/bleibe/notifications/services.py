@@ -1,0 +1,78 @@
+from collections.abc import Collection
+from datetime import timedelta
+
+from django.db.models import Q
+from django.utils import timezone
+
+from bleibe.accounts.models import User
+from bleibe.core.errors import NotFoundError
+from bleibe.notifications.models import Notification, NotificationKind
+from bleibe.realtime.events import publish_event
+
+RETENTION_PERIOD = timedelta(days=90)
+# A listing that matched a month ago is let, and matches are most of the rows.
+MATCH_RETENTION_PERIOD = timedelta(days=30)
+DELETION_BATCH_SIZE = 2000
+
+
+def create_notifications(
+    *,
+    user_ids: Collection[int],
+    kind: NotificationKind,
+    outcome: str = "",
+    listing_id: int | None = None,
+    application_id: int | None = None,
+    actor_id: int | None = None,
+) -> None:
+    """Notify each of `user_ids`. Call it inside the transaction of the action that it reports.
+
+    The notification replaces an earlier one of the same `kind` and `application_id`, so a thread
+    or an application has one row with its latest state.
+    """
+    if application_id is not None:
+        Notification.objects.filter(
+            user_id__in=user_ids, kind=kind, application_id=application_id
+        ).delete()
+    created_at = timezone.now()
+    Notification.objects.bulk_create(
+        Notification(
+            user_id=user_id,
+            kind=kind,
+            outcome=outcome,
+            listing_id=listing_id,
+            application_id=application_id,
+            actor_id=actor_id,
+            created_at=created_at,
+        )
+        for user_id in user_ids
+    )
+    publish_event(user_ids=user_ids, event={"type": "notification.new", "kind": str(kind)})
+
+
+def mark_notification_read(*, user: User, notification_id: int) -> None:
+    if user.notifications.filter(pk=notification_id).update(is_read=True) == 0:
+        raise NotFoundError
+
+
+def mark_notifications_read(*, user: User, newest_id: int) -> None:
+    """Mark those up to `newest_id`, so that one which arrives meanwhile stays unread."""
+    user.notifications.filter(is_read=False, pk__lte=newest_id).update(is_read=True)
+
+
+def mark_application_notifications_read(
+    *, user_id: int, application_id: int, kinds: Collection[NotificationKind]
+) -> None:
+    """Call it when the user has seen the subject without opening its notification."""
+    Notification.objects.filter(
+        user_id=user_id, application_id=application_id, kind__in=kinds, is_read=False
+    ).update(is_read=True)
+
+
+def delete_old_notifications() -> None:
+    now = timezone.now()
+    old_notifications = Notification.objects.filter(
+        Q(created_at__lt=now - RETENTION_PERIOD)
+        | Q(kind=NotificationKind.LISTING_MATCH, created_at__lt=now - MATCH_RETENTION_PERIOD)
+    )
+    while ids := list(old_notifications.values_list("pk", flat=True)[:DELETION_BATCH_SIZE]):
+        Notification.objects.filter(pk__in=ids).delete()
