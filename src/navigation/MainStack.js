@@ -5,11 +5,13 @@ import { ApplicationDetailScreen } from '../screens/ApplicationDetailScreen';
 import { CommutePlaceFormScreen } from '../screens/CommutePlaceFormScreen';
 import { CommutePlacesScreen } from '../screens/CommutePlacesScreen';
 import { ListingDetailScreen } from '../screens/ListingDetailScreen';
+import { ListingFormScreen } from '../screens/ListingFormScreen';
 import { ListingInboxScreen } from '../screens/ListingInboxScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { ProfileHouseholdScreen } from '../screens/ProfileHouseholdScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ProfileWorkScreen } from '../screens/ProfileWorkScreen';
+import { ReviewListingScreen } from '../screens/ReviewListingScreen';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator();
@@ -20,6 +22,8 @@ export function MainStack() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
+      <Stack.Screen name="ListingForm" component={ListingFormScreen} />
+      <Stack.Screen name="ReviewListing" component={ReviewListingScreen} />
       <Stack.Screen name="ListingInbox" component={ListingInboxScreen} />
       <Stack.Screen name="Applicant" component={ApplicantScreen} />
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />

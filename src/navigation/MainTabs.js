@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useAccount } from '../features/account/accountQueries';
 import { useBadges } from '../features/badges/badgeQueries';
 import { ApplicationsScreen } from '../screens/ApplicationsScreen';
+import { MyListingsScreen } from '../screens/MyListingsScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
+import { ReviewScreen } from '../screens/ReviewScreen';
 import { SavedScreen } from '../screens/SavedScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { TabBar } from './TabBar';
@@ -11,6 +14,7 @@ const Tab = createBottomTabNavigator();
 
 export function MainTabs() {
   const { data: badges } = useBadges();
+  const { data: account } = useAccount();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Search" component={SearchScreen} />
@@ -20,7 +24,13 @@ export function MainTabs() {
         component={ApplicationsScreen}
         options={{ tabBarBadge: badges?.unseenStatusChangeCount }}
       />
+      <Tab.Screen
+        name="MyListings"
+        component={MyListingsScreen}
+        options={{ tabBarBadge: badges?.newApplicationCount }}
+      />
       <Tab.Screen name="Profile" component={ProfileScreen} />
+      {account?.isModerator && <Tab.Screen name="Review" component={ReviewScreen} />}
     </Tab.Navigator>
   );
 }

@@ -32,8 +32,8 @@ export function useSchemaForm({ schema, defaultValues, onSubmit, onChange, initi
     initialError && createFailure(defaultValues, initialError),
   );
 
-  async function submitValues({ value: typedValues }) {
-    const result = schema.safeParse(typedValues);
+  async function submitValues(typedValues, action) {
+    const result = action.schema.safeParse(typedValues);
     if (!result.success) {
       setFailure({ typedValues, fieldErrors: groupIssuesByField(result.error.issues) });
       return;
@@ -41,23 +41,32 @@ export function useSchemaForm({ schema, defaultValues, onSubmit, onChange, initi
     setFailure(null);
     Keyboard.dismiss();
     try {
-      await onSubmit(result.data);
+      await action.onSubmit(result.data);
     } catch (error) {
       setFailure(createFailure(typedValues, error));
     }
   }
 
+  const handleSubmit = ({ value }) => submitValues(value, { schema, onSubmit });
   const formApi = useForm({
     defaultValues,
     canSubmitWhenInvalid: true,
-    onSubmit: submitValues,
+    onSubmit: handleSubmit,
     // Parsing the whole form again also reports the rules that span several fields.
-    onSubmitInvalid: submitValues,
+    onSubmitInvalid: handleSubmit,
     listeners: { onChange: ({ formApi: { state } }) => onChange?.(state.values) },
   });
 
   const firstInvalidFieldName = Object.keys(schema.shape).find(
     (name) => failure?.fieldErrors[name],
   );
-  return { formApi, schema, failure, firstInvalidFieldName };
+  return {
+    formApi,
+    schema,
+    failure,
+    firstInvalidFieldName,
+    clearFailure: () => setFailure(null),
+    /** Submits with another `{ schema, onSubmit }`, for a second action such as saving a draft. */
+    submitWith: (action) => submitValues(formApi.state.values, action),
+  };
 }

@@ -22,7 +22,7 @@ export function BackButton({ variant }) {
 }
 
 /** A title bar with the offline banner below it. A tab's header has no back button. */
-export function ScreenHeader({ title, actions, isTab = false }) {
+export function ScreenHeader({ title, actions, isTab = false, hasOfflineBanner = true }) {
   const insets = useSafeAreaInsets();
   return (
     <View className="bg-surface" style={{ paddingTop: insets.top }}>
@@ -40,7 +40,7 @@ export function ScreenHeader({ title, actions, isTab = false }) {
         </Text>
         {actions}
       </View>
-      <OfflineBanner className="mx-gutter mb-2" />
+      {hasOfflineBanner && <OfflineBanner className="mx-gutter mb-2" />}
     </View>
   );
 }

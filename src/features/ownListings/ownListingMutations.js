@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useDispatch } from 'react-redux';
 
 import { useApi } from '../../api/ApiContext';
 import {
@@ -9,7 +10,9 @@ import {
 } from '../../api/generated/schemas';
 import { mapPageResults } from '../../api/pagination';
 import { playSuccessHaptic } from '../../utils/haptics';
+import { draftDiscarded } from '../drafts/draftsSlice';
 import { getListingQueryKey } from '../listings/listingQueries';
+import { getListingDraftKey } from './listingDrafts';
 import { filterByState, OWN_LISTINGS_QUERY_KEY } from './ownListingQueries';
 
 // Editing or closing a listing removes it from search, and closing declines its applications.
@@ -74,11 +77,13 @@ export function useSubmitListing() {
 
 export function useCloseListing() {
   const api = useApi();
+  const dispatch = useDispatch();
   return useOwnListingMutation({
     mutationFn: (listingId) =>
       api.post(`/listings/${listingId}/close`, { schema: CloseListingResponse }),
     updateCache: (queryClient, listing) => {
       playSuccessHaptic();
+      dispatch(draftDiscarded(getListingDraftKey(listing.id)));
       storeListing(queryClient, listing);
     },
   });
@@ -86,9 +91,11 @@ export function useCloseListing() {
 
 export function useDeleteListing() {
   const api = useApi();
+  const dispatch = useDispatch();
   return useOwnListingMutation({
     mutationFn: (listingId) => api.delete(`/listings/${listingId}`),
     updateCache: (queryClient, response, listingId) => {
+      dispatch(draftDiscarded(getListingDraftKey(listingId)));
       queryClient.removeQueries({ queryKey: getListingQueryKey(listingId) });
       updateCachedRows(queryClient, (rows) => rows.filter((row) => row.id !== listingId));
     },

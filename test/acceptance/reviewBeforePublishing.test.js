@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+
+import { createPendingListing } from '../fixtures/ownListings';
+import {
+  fillListingForm,
+  pressButton,
+  renderNewListingForm,
+  renderReviewQueue,
+} from '../listerSteps';
+import { navigateTo } from '../renderApp';
+
+test('acceptance check 7: a submitted listing appears in Search only after its approval', async () => {
+  const { api } = await renderNewListingForm();
+  await fillListingForm();
+  await pressButton('Submit for review');
+  await screen.findByText('In review');
+  await navigateTo('Search');
+  expect(await screen.findByText(/No listings match/)).toBeOnTheScreen();
+
+  const { id, street, coldRent, state } = api.state.listings[0];
+  await screen.unmount();
+  await renderReviewQueue([createPendingListing({ id, street, coldRent, state })]);
+  await pressButton(/2-room flat/);
+  await pressButton('Approve');
+  await screen.findByText('No listing is waiting for review.');
+  await navigateTo('Search');
+
+  expect(await screen.findByRole('button', { name: /2-room flat/ })).toBeOnTheScreen();
+});

@@ -1,0 +1,38 @@
+import path from 'node:path';
+
+import { SERVER_DIRECTORY } from './paths.js';
+
+export function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+export function openTab(page, t, routeName) {
+  return page.getByRole('tab', { name: t(`tabs.${routeName}`) }).click();
+}
+
+export async function pickListingPhotos(page, t, filePaths) {
+  await clickButton(page, t('listingForm.photos.add'));
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, t('uploads.sources.photos'));
+  await (await fileChooser).setFiles(filePaths);
+}
+
+/** Fills in every required field but the photos, for a 58 m² flat in Berlin. */
+export async function fillListingForm(page, t, { coldRent = '880' } = {}) {
+  const fillField = (key, text) =>
+    page.getByRole('textbox', { name: t(key), exact: true }).fill(text);
+  await fillField('listingForm.postcode', '10437');
+  await fillField('listingForm.street', 'Gaudystraße 12');
+  await fillField('listingForm.area', '58');
+  await fillField('listingForm.rooms', '2');
+  await fillField('glossary.Kaltmiete.meaning', coldRent);
+  await fillField('glossary.Nebenkosten.meaning', '210');
+  await clickButton(page, t('listingForm.threeColdRents'));
+  await clickButton(page, t('listingForm.availableFrom'));
+  await clickButton(page, t('common.done'));
+  await page.getByRole('radio', { name: t('common.yes'), exact: true }).click();
+}
+
+export function getSamplePhotoPaths(...names) {
+  return names.map((name) => path.join(SERVER_DIRECTORY, `dev/seed/photos/${name}.jpg`));
+}
