@@ -82,7 +82,12 @@ export function ApplyBar({ listing }) {
           <Button key={applyState} isPill className="flex-1" {...buttonPropsByState[applyState]} />
         </View>
       )}
-      <ApplySheet listing={listing} isOpen={sheet.isVisible} onClose={sheet.close} />
+      <ApplySheet
+        listing={listing}
+        isOpen={sheet.isVisible}
+        onOpen={sheet.open}
+        onClose={sheet.close}
+      />
     </Footer>
   );
 }

@@ -18,7 +18,7 @@ import { useLetter } from '../letters/useLetter';
 import { ApplicantSummary } from './ApplicantSummary';
 import { useDocumentSharing } from './useDocumentSharing';
 
-function SendControls({ listingId, sending }) {
+function SendControls({ listingId, sending, onSend }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { letter } = useLetter(listingId);
@@ -35,14 +35,14 @@ function SendControls({ listingId, sending }) {
         label={t('apply.send')}
         isBusy={sending.isPending}
         isDisabled={!isOnline || !isReady}
-        onPress={() => sending.mutate({ letter, sharedDocIds: sharedIds })}
+        onPress={() => onSend({ letter, sharedDocIds: sharedIds })}
       />
     </>
   );
 }
 
 /** @param {{ sending: ReturnType<import('./applyMutations').useSendApplication> }} props */
-export function ApplyForm({ listingId, sending, onEditLetter }) {
+export function ApplyForm({ listingId, sending, onSend, onEditLetter }) {
   const navigation = useNavigation();
   const scrollViewRef = useRef(null);
   const noteOffsetRef = useRef(0);
@@ -62,7 +62,7 @@ export function ApplyForm({ listingId, sending, onEditLetter }) {
   return (
     <SheetBody
       scrollViewRef={scrollViewRef}
-      footer={<SendControls listingId={listingId} sending={sending} />}
+      footer={<SendControls listingId={listingId} sending={sending} onSend={onSend} />}
     >
       <ApplicantSummary
         listingId={listingId}

@@ -12,7 +12,7 @@ import { ApplyForm } from './ApplyForm';
 import { useSendApplication } from './applyMutations';
 
 /** While `isOpen`, it hides behind a pushed screen such as the Paywall, and returns after it. */
-export function ApplySheet({ listing, isOpen, onClose }) {
+export function ApplySheet({ listing, isOpen, onOpen, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isScreenFocused = useIsFocused();
@@ -20,6 +20,11 @@ export function ApplySheet({ listing, isOpen, onClose }) {
   const { formatHeadline, formatWarmRent } = useListingTexts();
   const editor = useDisclosure();
   const sending = useSendApplication(listing.id);
+
+  // A sheet that was closed during the request opens again, so that no outcome goes unseen.
+  function sendApplication(values) {
+    sending.mutate(values, { onSettled: onOpen });
+  }
 
   function viewApplication() {
     onClose();
@@ -38,7 +43,14 @@ export function ApplySheet({ listing, isOpen, onClose }) {
       );
     }
     if (editor.isVisible) return <LetterEditor listingId={listing.id} onDone={editor.close} />;
-    return <ApplyForm listingId={listing.id} sending={sending} onEditLetter={editor.open} />;
+    return (
+      <ApplyForm
+        listingId={listing.id}
+        sending={sending}
+        onSend={sendApplication}
+        onEditLetter={editor.open}
+      />
+    );
   }
 
   // The editor gives the header's space to the text, since the keyboard takes half the screen.

@@ -54,7 +54,7 @@ function PinField() {
 
   return (
     <FieldFrame name="point" errorMessage={errorMessage}>
-      {point && <ApproximateAreaMap key={`${point.lat},${point.lng}`} isExact point={point} />}
+      {point && <ApproximateAreaMap isExact point={point} />}
       <Button
         variant="secondary"
         icon="map-marker-outline"

@@ -29,6 +29,7 @@ export function ListingDetails({ listing, onUnlockInsights, children }) {
   return (
     <View className="gap-gap bg-page p-gutter">
       <OfferChecks offer={listing} onUnlockInsights={onUnlockInsights} />
+      {children}
       {description !== '' && (
         <Card className="px-3.5 pb-3.5 pt-2.5">
           <Section title={t('listingDetail.description')}>
@@ -48,7 +49,6 @@ export function ListingDetails({ listing, onUnlockInsights, children }) {
           </Section>
         </Card>
       )}
-      {children}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { GermanTerm } from '../glossary/GermanTerm';
 function RentRow({ label, term, valueText, isTotal = false }) {
   const weight = isTotal ? 'bold' : 'regular';
   return (
-    <View className="min-h-8 flex-row items-center gap-gap">
+    <View className="min-h-10 flex-row items-center gap-gap">
       <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5">
         <Text weight={weight} color={isTotal ? 'text' : 'muted'}>
           {label}
@@ -27,7 +27,7 @@ export function RentTable({ listing: { coldRent, utilities, warmRent, currency }
   const { formatMoney } = useFormatters();
   if (coldRent === null || utilities === null) return null;
   return (
-    <View className="border-t border-border pt-2">
+    <View className="border-t border-border pt-1">
       <RentRow
         label={t('listingDetail.coldRent')}
         term="Kaltmiete"

@@ -1,0 +1,36 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createListing } from './fixtures/listings';
+import { renderApp } from './renderApp';
+
+export async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+/** Opens the detail of a listing that has the values of `listing`. */
+export function openListing({ listing, state, ...options } = {}) {
+  return renderApp({
+    state: { listings: [createListing(listing)], ...state },
+    route: 'ListingDetail',
+    params: { listingId: '1' },
+    ...options,
+  });
+}
+
+export async function openApplySheet(options) {
+  const app = await openListing(options);
+  await pressButton('Apply');
+  await screen.findByRole('button', { name: /this is sent/ });
+  return app;
+}
+
+export async function editLetter(text) {
+  await pressButton(/this is sent/);
+  await fireEvent.changeText(screen.getByLabelText('German letter'), text);
+  await pressButton('Done');
+}
+
+export async function sendApplication() {
+  await pressButton('Send application');
+  await screen.findByText('Application sent');
+}

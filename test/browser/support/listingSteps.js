@@ -1,0 +1,26 @@
+/** Taps a button whose name is exactly `name`. */
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export function openFirstListing(page, t) {
+  return page
+    .getByRole('button', { name: t('listings.warm') })
+    .first()
+    .click();
+}
+
+export async function openApplySheet(page, t) {
+  await pressButton(page, t('apply.title'));
+  await page.getByText(t('letters.germanHeading')).waitFor();
+}
+
+export async function generateLetter(page, t) {
+  await pressButton(page, t('letters.write'));
+  await page.getByText(t('letters.generated')).waitFor();
+}
+
+export async function sendApplication(page, t) {
+  await pressButton(page, t('apply.send'));
+  await page.getByText(t('apply.sent'), { exact: true }).waitFor();
+}
