@@ -21,7 +21,7 @@ function Submission({ application }) {
   return (
     <>
       <SharedDocuments application={application}>
-        {application.hasIdOnFile && (
+        {application.hasIdOnFile && application.hasDocumentAccess && (
           <Badge icon={DOCUMENT_ICONS.id} label={t('inbox.idOnFile')} className="self-start" />
         )}
       </SharedDocuments>

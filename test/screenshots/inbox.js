@@ -1,0 +1,114 @@
+import { failRequests, holdRequests, logins, setOffline } from '../browser/support/index.js';
+import { pressButton } from '../browser/support/listingSteps.js';
+
+const INBOX_ROUTE = /^\/listings\/\d+\/applications$/;
+const SEEDED_APPLICATION_COUNT = 24;
+
+async function openInbox({ openApp, t }, beforeLoad) {
+  const page = await openApp({ email: logins.lister, beforeLoad });
+  await page.getByRole('tab', { name: t('tabs.MyListings') }).click();
+  const name = t('ownListings.applicationCount', { count: SEEDED_APPLICATION_COUNT });
+  await page.getByRole('button', { name }).click();
+  return page;
+}
+
+async function openPriorityApplicant(context) {
+  const { t } = context;
+  const page = await openInbox(context);
+  await page
+    .getByRole('button', { name: t('inbox.priority') })
+    .first()
+    .click();
+  await page.getByRole('heading', { name: t('inbox.letter') }).waitFor();
+  return page;
+}
+
+/** Changes the inbox's rows on their way to the app, for states that the demo data lacks. */
+function rewriteRows(page, transform) {
+  return page.route(
+    ({ pathname }) => INBOX_ROUTE.test(pathname),
+    async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: transform(await response.json()) });
+    },
+  );
+}
+
+export async function applicantFilled(context) {
+  const { capture, t } = context;
+  const page = await openPriorityApplicant(context);
+  await capture(page, 'profile');
+  await pressButton(page, t('inbox.reply.invited.open'));
+  await capture(page, 'invitation');
+}
+
+export async function applicantReplied(context) {
+  const { capture, t } = context;
+  const page = await openPriorityApplicant(context);
+  await pressButton(page, t('inbox.reply.accepted.open'));
+  await pressButton(page, t('inbox.reply.accepted.send'));
+  await page.getByText(t('ownListings.closeTitle')).waitFor();
+  await capture(page, 'closeOffer');
+}
+
+export async function applicantWithdrawn(context) {
+  const { capture, t } = context;
+  const page = await openInbox(context);
+  await page.getByRole('tab', { name: t('inbox.status.withdrawn') }).click();
+  await page.getByRole('button', { name: t('inbox.status.withdrawn') }).click();
+  await page.getByRole('heading', { name: t('inbox.letter') }).waitFor();
+  await capture(page);
+}
+
+export async function inboxEmpty(context) {
+  const page = await openInbox(context, (app) =>
+    rewriteRows(app, ({ counts }) => ({
+      results: [],
+      nextCursor: null,
+      counts: { ...counts, all: 0 },
+    })),
+  );
+  await page.getByText(context.t('inbox.empty.message')).waitFor();
+  await context.capture(page);
+}
+
+export async function inboxError(context) {
+  const page = await openInbox(context, (app) => failRequests(app, INBOX_ROUTE));
+  await page.getByText(context.t('common.loadFailed')).waitFor();
+  await context.capture(page);
+}
+
+export async function inboxFilled(context) {
+  const { capture, t } = context;
+  const page = await openInbox(context);
+  await page.getByText(t('inbox.priority')).first().waitFor();
+  await capture(page, 'list');
+  await pressButton(page, t('inbox.selection.start'));
+  await pressButton(page, t('inbox.selection.all'));
+  await page.getByText(t('inbox.selection.none')).waitFor();
+  await capture(page, 'selection');
+}
+
+export async function inboxLoading(context) {
+  await context.capture(await openInbox(context, (app) => holdRequests(app, INBOX_ROUTE)));
+}
+
+export async function inboxOfflineWithLongNames(context) {
+  const longAnswers = {
+    displayName: 'Maximiliane Wolfeschlegelsteinhausen-Bergerdorff',
+    occupation: 'Fachangestellte für Medien- und Informationsdienste in Teilzeit',
+  };
+  const page = await openInbox(context, (app) =>
+    rewriteRows(app, ({ results: [first, second, ...otherRows], ...pageFields }) => ({
+      ...pageFields,
+      results: [
+        { ...first, applicant: { ...first.applicant, ...longAnswers } },
+        { ...second, applicant: null },
+        ...otherRows,
+      ],
+    })),
+  );
+  await page.getByText(longAnswers.displayName).waitFor();
+  await setOffline(page);
+  await context.capture(page);
+}
