@@ -8,6 +8,7 @@ import { FilterSheet } from '../features/search/FilterSheet';
 import { SearchHeader } from '../features/search/SearchHeader';
 import { SearchMap } from '../features/search/SearchMap';
 import { SearchResultList } from '../features/search/SearchResultList';
+import { useMapSwitch } from '../features/search/useMapSwitch';
 import { useSearch } from '../features/search/useSearch';
 import { useDisclosure } from '../hooks/useDisclosure';
 
@@ -16,7 +17,7 @@ export function SearchScreen({ navigation }) {
   const search = useSearch();
   const filterSheet = useDisclosure();
   const [filterName, setFilterName] = useState(null);
-  const [isMapShown, setIsMapShown] = useState(false);
+  const { isMapShown, toggleMap } = useMapSwitch();
   const openListing = useCallback(
     (listingId) => navigation.navigate('ListingDetail', { listingId }),
     [navigation],
@@ -43,7 +44,7 @@ export function SearchScreen({ navigation }) {
         variant="dark"
         icon={isMapShown ? 'format-list-bulleted' : 'map-outline'}
         label={isMapShown ? t('search.list') : t('search.map')}
-        onPress={() => setIsMapShown(!isMapShown)}
+        onPress={toggleMap}
         className="absolute bottom-gap self-center"
       />
       <StatusBarBackdrop />

@@ -43,6 +43,8 @@ export async function mapFilled({ openApp, capture, t }) {
   await page.getByTestId('map').getByRole('button').first().waitFor();
   await capture(page, 'countries');
   await chooseCity(page, t, 'Berlin');
+  await capture(page, 'city');
+  await page.getByTestId('map').getByRole('button').nth(5).dispatchEvent('click');
   await getPriceMarkers(page).first().dispatchEvent('click');
   await capture(page, 'preview');
 }
@@ -59,7 +61,11 @@ export async function nearMe({ openApp, capture, t }) {
   await capture(page, 'radius');
   await page.getByRole('dialog').getByRole('button').last().click();
   await getButton(page, t('search.map')).click();
-  await getPriceMarkers(page).filter({ hasText: '+' }).first().dispatchEvent('click');
+  await page
+    .getByTestId('map')
+    .getByRole('button', { name: /€.*·.*·/ })
+    .first()
+    .dispatchEvent('click');
   await capture(page, 'shared-point');
 }
 

@@ -144,8 +144,8 @@ export function AllFilterFields({ isNearMe }) {
       {isNearMe ? <RadiusField /> : <CountryField />}
       <TypesField />
       <View className="flex-row flex-wrap gap-gap">
-        <RentField className="grow basis-36" />
-        <AreaField className="grow basis-36" />
+        <RentField className="grow basis-32" />
+        <AreaField className="grow basis-32" />
       </View>
       <RoomsField />
       <MoveInField />

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { RowsSkeleton } from '../../components/feedback/Skeleton';
 import { IconButton } from '../../components/IconButton';
@@ -43,7 +42,7 @@ function ListingGroup({ marker, filterParams, onOpenListing, onClose }) {
   const { t } = useTranslation();
   const query = useMarkerListings(filterParams, marker);
   return (
-    <Card className="h-80 shrink">
+    <View className="h-96 shrink overflow-hidden rounded-t-sheet border-t border-border bg-surface">
       <View className="flex-row items-center border-b border-border pe-1 ps-gutter">
         <Text role="heading" variant="label" className="flex-1">
           {t('search.homeCount', { count: marker.count, total: marker.count })}
@@ -54,15 +53,20 @@ function ListingGroup({ marker, filterParams, onOpenListing, onClose }) {
         query={query}
         renderItem={(listing) => <PreviewRow listing={listing} onOpenListing={onOpenListing} />}
         skeleton={<RowsSkeleton rowCount={2} />}
+        bottomClassName="pb-20"
         emptyState={<Text className="p-gutter">{t('search.noMatches')}</Text>}
       />
-    </Card>
+    </View>
   );
 }
 
-/** The card of a marker's listing, or the list of those that share its point. */
+/** A marker's listing, or the list of those that share its point. Both clear the list button. */
 export function MarkerPreview(props) {
   const { marker, onOpenListing } = props;
   if (marker.count > 1) return <ListingGroup {...props} />;
-  return <SingleListing listingId={marker.listingIds[0]} onOpenListing={onOpenListing} />;
+  return (
+    <View className="mx-gutter mb-[72px]">
+      <SingleListing listingId={marker.listingIds[0]} onOpenListing={onOpenListing} />
+    </View>
+  );
 }

@@ -29,12 +29,14 @@ function getSearchBounds({ origin, filters: { city, country, radiusKm } }) {
 function MapStatus({ query }) {
   const { t } = useTranslation();
   const getCountValues = useResultCountValues();
-  if (query.isError) return <ErrorNotice error={query.error} onRetry={query.refetch} />;
-  if (query.isPaused) return null;
+  if (query.isError) {
+    return <ErrorNotice error={query.error} onRetry={query.refetch} className="mx-gutter" />;
+  }
   let label = t('common.loading');
-  if (query.data?.totalCount === 0) label = t('search.noMatchesInView');
+  if (query.isPaused) label = t('offline.noData');
+  else if (query.data?.totalCount === 0) label = t('search.noMatchesInView');
   else if (query.data) label = t('search.homeCount', getCountValues(query.data));
-  return <Badge tone="overlay" label={label} className="self-center" />;
+  return <Badge tone="overlay" label={label} className="max-w-[90%] self-center" />;
 }
 
 function AreaMap({ search, initialBounds, onOpenListing }) {
@@ -65,20 +67,16 @@ function AreaMap({ search, initialBounds, onOpenListing }) {
         onBoundsChange={setBounds}
         onPress={clearSelection}
       />
-      <View
-        pointerEvents="box-none"
-        className="absolute size-full justify-between gap-2 px-gutter pb-[72px] pt-2"
-      >
+      <View pointerEvents="box-none" className="absolute size-full justify-between gap-2 pt-2">
         <MapStatus query={query} />
         {selectedMarker && (
-          <View key={selectedPointKey} className="mt-auto shrink">
-            <MarkerPreview
-              marker={selectedMarker}
-              filterParams={filterParams}
-              onOpenListing={onOpenListing}
-              onClose={clearSelection}
-            />
-          </View>
+          <MarkerPreview
+            key={selectedPointKey}
+            marker={selectedMarker}
+            filterParams={filterParams}
+            onOpenListing={onOpenListing}
+            onClose={clearSelection}
+          />
         )}
       </View>
     </View>

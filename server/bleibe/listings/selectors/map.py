@@ -18,6 +18,9 @@ from bleibe.listings.selectors.search import load_published_listings
 # A viewport spans between this many cells and half as many. A price marker is wider than high.
 MAX_CELL_ROW_COUNT = 10
 MAX_CELL_COLUMN_COUNT = 6
+# The share of a phone's viewport that one cluster covers.
+CLUSTER_HEIGHT_RATIO = 1 / 14
+CLUSTER_WIDTH_RATIO = 1 / 8
 # A taller viewport holds too many points to load, so the database groups it by tile.
 MAX_POINT_GROUPING_LAT_SPAN = 1.0
 # Smaller than the grid, so that the closest zoom separates all points.
@@ -63,7 +66,7 @@ def build_map(*, filters: SearchFilters, viewport: BoundingBox) -> MapContent:
 
     marker_groups = []
     clusters = []
-    for cell in _assign_to_cells(groups, viewport):
+    for cell in _merge_overlapping_cells(_assign_to_cells(groups, viewport), viewport):
         is_single_point = len(cell) == 1 and (not is_wide or cell[0].listing_count == 1)
         if is_single_point:
             marker_groups.append(cell[0])
@@ -111,14 +114,42 @@ def _get_cell_size(min_size: float) -> float:
     return math.pow(2, math.ceil(math.log2(max(min_size, MIN_CELL_SIZE))))
 
 
-def _build_cluster(groups: list[ListingGroup], *, padding: float) -> Cluster:
+def _merge_overlapping_cells(
+    cells: list[list[ListingGroup]], viewport: BoundingBox
+) -> list[list[ListingGroup]]:
+    """Join cells whose centers lie so close to a shared edge that one would hide the other."""
+    min_lat_gap = (viewport.north - viewport.south) * CLUSTER_HEIGHT_RATIO
+    min_lng_gap = (viewport.east - viewport.west) * CLUSTER_WIDTH_RATIO
+    cells_by_center = {_combine_groups(cell): cell for cell in cells}
+    merged_cells: dict[ListingGroup, list[ListingGroup]] = defaultdict(list)
+    for center in sorted(cells_by_center, key=lambda group: -group.listing_count):
+        overlapping_centers = (
+            other
+            for other in merged_cells
+            if abs(other.lat - center.lat) < min_lat_gap
+            and abs(other.lng - center.lng) < min_lng_gap
+        )
+        merged_cells[next(overlapping_centers, center)].extend(cells_by_center[center])
+    return list(merged_cells.values())
+
+
+def _combine_groups(groups: list[ListingGroup]) -> ListingGroup:
     count = sum(group.listing_count for group in groups)
+    return ListingGroup(
+        lat=sum(group.lat * group.listing_count for group in groups) / count,
+        lng=sum(group.lng * group.listing_count for group in groups) / count,
+        listing_count=count,
+    )
+
+
+def _build_cluster(groups: list[ListingGroup], *, padding: float) -> Cluster:
+    center = _combine_groups(groups)
     lats = [group.lat for group in groups]
     lngs = [group.lng for group in groups]
     return Cluster(
-        lat=round(sum(group.lat * group.listing_count for group in groups) / count, 4),
-        lng=round(sum(group.lng * group.listing_count for group in groups) / count, 4),
-        count=count,
+        lat=round(center.lat, 4),
+        lng=round(center.lng, 4),
+        count=center.listing_count,
         bounds=BoundingBox(
             south=round(min(lats) - padding, 4),
             west=round(min(lngs) - padding, 4),

@@ -54,6 +54,15 @@ def test_bounds_of_a_cluster_open_it_into_markers(user_client):
     assert (cluster["count"], len(content["markers"]), content["clusters"]) == (2, 2, [])
 
 
+def test_close_points_on_both_sides_of_a_cell_edge_are_one_cluster(user_client):
+    ListingFactory(approximate_lat=52.497, approximate_lng=13.433)
+    ListingFactory(approximate_lat=52.5015, approximate_lng=13.433)
+
+    content = get_map(user_client, BERLIN)
+
+    assert ([cluster["count"] for cluster in content["clusters"]], content["markers"]) == ([2], [])
+
+
 def test_country_shows_a_cluster_for_a_city_and_a_marker_for_a_single_listing(user_client):
     ListingFactory.create_batch(3)
     single_listing = ListingFactory(postcode="81371")
