@@ -72,6 +72,16 @@ describe('address', () => {
     expect(screen.queryByText('A German postcode has 5 digits.')).toBeNull();
   });
 
+  test('applies the German postcode rule again after a change back to Germany', async () => {
+    await renderNewListingForm();
+    await chooseOption('Austria');
+    await typeInto('Postcode', '1140');
+
+    await chooseOption('Germany');
+
+    expect(await screen.findByText('A German postcode has 5 digits.')).toBeOnTheScreen();
+  });
+
   test('sends the moved pin', async () => {
     const { api } = await renderListingForm();
 

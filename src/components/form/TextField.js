@@ -21,7 +21,7 @@ export function TextField({ name, label, hint, className, inputClassName, ...inp
         isInvalid={Boolean(errorMessage)}
         onChangeText={handleChange}
         onBlur={handleBlur}
-        className={inputClassName ?? (inputProps.multiline && 'min-h-28')}
+        className={inputClassName ?? (inputProps.multiline && '!min-h-28')}
         {...inputProps}
       />
     </FieldFrame>

@@ -1,5 +1,5 @@
 import { useForm } from '@tanstack/react-form';
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { convertIssueToFieldError } from './fieldSchemas';
@@ -32,6 +32,12 @@ export function useSchemaForm({ schema, defaultValues, onSubmit, onChange, initi
     initialError && createFailure(defaultValues, initialError),
   );
 
+  // Fields call the listeners of the form's first render.
+  const onChangeRef = useRef(onChange);
+  useLayoutEffect(() => {
+    onChangeRef.current = onChange;
+  });
+
   async function submitValues(typedValues, action) {
     const result = action.schema.safeParse(typedValues);
     if (!result.success) {
@@ -54,7 +60,7 @@ export function useSchemaForm({ schema, defaultValues, onSubmit, onChange, initi
     onSubmit: handleSubmit,
     // Parsing the whole form again also reports the rules that span several fields.
     onSubmitInvalid: handleSubmit,
-    listeners: { onChange: ({ formApi: { state } }) => onChange?.(state.values) },
+    listeners: { onChange: ({ formApi: { state } }) => onChangeRef.current?.(state.values) },
   });
 
   const firstInvalidFieldName = Object.keys(schema.shape).find(

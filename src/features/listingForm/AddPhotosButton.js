@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable } from 'react-native';
 
@@ -8,6 +7,7 @@ import { createListingBodyPhotoRefsMax as PLUS_PHOTO_LIMIT } from '../../api/gen
 import { Icon } from '../../components/Icon';
 import { ConfirmDialog } from '../../components/modal/ConfirmDialog';
 import { Text } from '../../components/Text';
+import { useActionAfterClose } from '../../hooks/useActionAfterClose';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { FileSourceSheet } from '../uploads/FileSourceSheet';
@@ -15,17 +15,8 @@ import { FileSourceSheet } from '../uploads/FileSourceSheet';
 function UpgradeDialog({ limit, isVisible, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isConfirmedRef = useRef(false);
-
-  function handleConfirm() {
-    isConfirmedRef.current = true;
-    onClose();
-  }
-
-  function handleHidden() {
-    if (isConfirmedRef.current) navigation.navigate('Paywall', { reason: 'photos' });
-    isConfirmedRef.current = false;
-  }
+  const { closeAndRun, handleHidden } = useActionAfterClose(onClose);
+  const openPaywall = () => navigation.navigate('Paywall', { reason: 'photos' });
 
   return (
     <ConfirmDialog
@@ -33,7 +24,7 @@ function UpgradeDialog({ limit, isVisible, onClose }) {
       title={t('listingForm.photos.limitReached')}
       message={t('listingForm.photos.upgradeMessage', { limit, plusLimit: PLUS_PHOTO_LIMIT })}
       confirmLabel={t('listingForm.photos.upgrade')}
-      onConfirm={handleConfirm}
+      onConfirm={() => closeAndRun(openPaywall)}
       onClose={onClose}
       onHidden={handleHidden}
     />

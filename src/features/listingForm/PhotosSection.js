@@ -41,7 +41,7 @@ export function PhotosSection({ draftKey }) {
         limit && <Text color="muted">{t('listingForm.photos.usage', { photoCount, limit })}</Text>
       }
     >
-      <FieldFrame name="photos" errorMessage={errorMessage} className="gap-2">
+      <FieldFrame name="photos" errorMessage={errorMessage} className="!gap-gap">
         {photoCount > limit && <Notice message={t('listingForm.photos.overLimit', { limit })} />}
         <PhotoGrid photos={photos} onChange={handleChange} />
         {uploads.map((upload) => (

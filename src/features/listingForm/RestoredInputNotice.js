@@ -1,20 +1,15 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { ConfirmDialog } from '../../components/modal/ConfirmDialog';
+import { useActionAfterClose } from '../../hooks/useActionAfterClose';
 import { useDisclosure } from '../../hooks/useDisclosure';
 
 export function RestoredInputNotice({ onDiscard }) {
   const { t } = useTranslation();
   const dialog = useDisclosure();
-  const isConfirmedRef = useRef(false);
-
-  function handleConfirm() {
-    isConfirmedRef.current = true;
-    dialog.close();
-  }
+  const { closeAndRun, handleHidden } = useActionAfterClose(dialog.close);
 
   return (
     <>
@@ -31,10 +26,9 @@ export function RestoredInputNotice({ onDiscard }) {
         isVisible={dialog.isVisible}
         title={t('listingForm.discardTitle')}
         confirmLabel={t('listingForm.discard')}
-        onConfirm={handleConfirm}
+        onConfirm={() => closeAndRun(onDiscard)}
         onClose={dialog.close}
-        // Discarding unmounts this dialog, so it waits for the end of the animation.
-        onHidden={() => isConfirmedRef.current && onDiscard()}
+        onHidden={handleHidden}
       />
     </>
   );

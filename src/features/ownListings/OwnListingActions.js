@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { showToast } from '../../components/feedback/Toast';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Sheet, SheetBody } from '../../components/modal/Sheet';
+import { useActionAfterClose } from '../../hooks/useActionAfterClose';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../i18n/errorMessages';
@@ -26,7 +26,7 @@ export function OwnListingActions({ listing, isVisible, onClose }) {
   const submitListing = useSubmitListing();
   const closeDialog = useDisclosure();
   const deleteDialog = useDisclosure();
-  const chosenActionRef = useRef(null);
+  const { closeAndRun, handleHidden } = useActionAfterClose(onClose);
 
   const openForm = () => navigation.navigate('ListingForm', { listingId: listing.id });
 
@@ -55,22 +55,12 @@ export function OwnListingActions({ listing, isVisible, onClose }) {
     delete: { icon: 'trash-can-outline', title: t('common.delete'), run: deleteDialog.open },
   };
 
-  function chooseAction(name) {
-    chosenActionRef.current = name;
-    onClose();
-  }
-
-  function runChosenAction() {
-    actions[chosenActionRef.current]?.run();
-    chosenActionRef.current = null;
-  }
-
   return (
     <>
       <Sheet
         isVisible={isVisible}
         onClose={onClose}
-        onHidden={runChosenAction}
+        onHidden={handleHidden}
         title={formatTitle(listing)}
         subtitle={formatLocation(listing) || undefined}
       >
@@ -84,7 +74,7 @@ export function OwnListingActions({ listing, isVisible, onClose }) {
                 title={actions[name].title}
                 tone={['close', 'delete'].includes(name) ? 'danger' : 'brand'}
                 isDisabled={!isOnline && name !== 'edit'}
-                onPress={() => chooseAction(name)}
+                onPress={() => closeAndRun(actions[name].run)}
               />
             ))}
           </MenuGroup>

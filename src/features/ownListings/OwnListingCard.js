@@ -46,7 +46,7 @@ function InboxButton({ listing: { id, applicationCount, newApplicationCount } })
       icon="inbox-outline"
       label={label}
       onPress={() => navigation.navigate('ListingInbox', { listingId: id })}
-      className="shrink grow"
+      className="shrink grow-[100]"
     />
   );
 }
