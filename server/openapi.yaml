@@ -64,6 +64,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /account/export:
+    get:
+      operationId: exportAccount
+      description: The user's rows as JSON files, with their photos and documents.
+      tags:
+      - account
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /account/listings:
     get:
       operationId: listOwnListings
@@ -452,33 +474,6 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /applications/{application_id}/viewing.ics:
-    get:
-      operationId: getViewingCalendar
-      parameters:
-      - in: path
-        name: application_id
-        schema:
-          type: string
-        required: true
-      tags:
-      - applications
-      security:
-      - sessionToken: []
-      responses:
-        '200':
-          content:
-            text/calendar:
-              schema:
-                type: string
-                format: binary
-          description: ''
-        default:
-          description: A refusal or a failure.
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
   /auth/request-code:
     post:
       operationId: requestSignInCode
@@ -586,6 +581,86 @@ paths:
               schema:
                 $ref: '#/components/schemas/Account'
           description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /blocks:
+    get:
+      operationId: listBlocks
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      tags:
+      - blocks
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockPage'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createBlock
+      tags:
+      - blocks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BlockInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Block'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Block'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /blocks/{block_id}:
+    delete:
+      operationId: deleteBlock
+      parameters:
+      - in: path
+        name: block_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - blocks
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: A refusal or a failure.
           content:
@@ -1646,6 +1721,141 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /moderation/listings/{listing_id}/signals:
+    get:
+      operationId: getReviewSignals
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - moderation
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewSignals'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/reports:
+    get:
+      operationId: listReportQueue
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      tags:
+      - moderation
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportPage'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/reports/{report_id}/dismiss:
+    post:
+      operationId: dismissReport
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - moderation
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/reports/{report_id}/suspend:
+    post:
+      operationId: suspendAccount
+      description: Takes down the account's listings. It can no longer post, apply
+        or write.
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SanctionInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/reports/{report_id}/take-down:
+    post:
+      operationId: takeDownListing
+      description: Closes the listing, ends its owner's document access and warns
+        its applicants.
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SanctionInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /notifications:
     get:
       operationId: listNotifications
@@ -1711,6 +1921,25 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /operator-links:
+    get:
+      operationId: getOperatorLinks
+      description: A route that needs no session and ignores the Authorization header.
+      tags:
+      - operator-links
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OperatorLinks'
+          description: ''
         default:
           description: A refusal or a failure.
           content:
@@ -1791,6 +2020,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports:
+    post:
+      operationId: createReport
+      description: Answers 200 if the user's report on this subject is still open.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
           description: ''
         default:
           description: A refusal or a failure.
@@ -2044,6 +2306,11 @@ components:
         isTranslatorAvailable:
           type: boolean
           readOnly: true
+        suspensionReason:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null unless the account is suspended.
         createdAt:
           type: string
           format: date-time
@@ -2061,6 +2328,7 @@ components:
       - plan
       - planExpiresAt
       - remainingQuota
+      - suspensionReason
     Applicant:
       type: object
       description: The seeker's profile as it was at sending.
@@ -2192,6 +2460,20 @@ components:
         isListingAvailable:
           type: boolean
           readOnly: true
+        isListingTakenDown:
+          type: boolean
+          readOnly: true
+        noteWarnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/TextSignal'
+          readOnly: true
+          description: The payment signals in the lister's notes, for the seeker.
+        blockId:
+          type: string
+          nullable: true
+          readOnly: true
+          description: The requesting user's block of the other party.
         timeline:
           type: array
           items:
@@ -2218,6 +2500,7 @@ components:
       required:
       - allowedActions
       - applicant
+      - blockId
       - createdAt
       - documentAccessEndsAt
       - hasDocumentAccess
@@ -2226,11 +2509,13 @@ components:
       - hasUnseenStatusChange
       - id
       - isListingAvailable
+      - isListingTakenDown
       - letterDe
       - letterSource
       - listerNote
       - listing
       - listingId
+      - noteWarnings
       - priority
       - role
       - sharedDocIds
@@ -2498,6 +2783,46 @@ components:
       - unreadNotificationCount
       - unreadSeekerMessageCount
       - unseenStatusChangeCount
+    Block:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        name:
+          type: string
+          description: An applicant's name, or the address of a lister's home.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - name
+    BlockInputRequest:
+      type: object
+      properties:
+        applicationId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          description: Its other party is blocked.
+      required:
+      - applicationId
+    BlockPage:
+      type: object
+      description: The base class of a list's response. A subclass declares `results`
+        and any further key.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Block'
+      required:
+      - nextCursor
+      - results
     BoundingBox:
       type: object
       properties:
@@ -2518,6 +2843,23 @@ components:
       - north
       - south
       - west
+    Change:
+      type: object
+      description: 'Values are text: a decimal number, an ISO date, `true` or `false`,
+        or the text itself.'
+      properties:
+        field:
+          $ref: '#/components/schemas/FieldEnum'
+        before:
+          type: string
+          nullable: true
+        after:
+          type: string
+          nullable: true
+      required:
+      - after
+      - before
+      - field
     City:
       type: object
       description: A city. `name` is the local one, and `localizedName` is in the
@@ -2938,6 +3280,22 @@ components:
           $ref: '#/components/schemas/PriceVerdict'
       required:
       - verdict
+    FieldEnum:
+      enum:
+      - type
+      - address
+      - pin
+      - area_m2
+      - rooms
+      - cold_rent
+      - utilities
+      - deposit
+      - available_from
+      - available_until
+      - registration_possible
+      - description
+      - photos
+      type: string
     FieldError:
       type: object
       properties:
@@ -2948,6 +3306,16 @@ components:
       required:
       - code
       - message
+    Finding:
+      type: object
+      properties:
+        signal:
+          $ref: '#/components/schemas/TextSignal'
+        sentence:
+          type: string
+      required:
+      - sentence
+      - signal
     GeneratedLetter:
       type: object
       properties:
@@ -3732,7 +4100,7 @@ components:
         warnings:
           type: array
           items:
-            $ref: '#/components/schemas/WarningsEnum'
+            $ref: '#/components/schemas/TextSignal'
           readOnly: true
           description: Empty for an own message.
         createdAt:
@@ -3985,6 +4353,23 @@ components:
       required:
       - country
       - type
+    OperatorLinks:
+      type: object
+      description: The operator's pages. Each is null unless it is configured.
+      properties:
+        contactUrl:
+          type: string
+          nullable: true
+        termsUrl:
+          type: string
+          nullable: true
+        privacyUrl:
+          type: string
+          nullable: true
+      required:
+      - contactUrl
+      - privacyUrl
+      - termsUrl
     OwnListing:
       type: object
       description: A listing in its owner's list. The counts leave out withdrawn applications.
@@ -4519,6 +4904,63 @@ components:
           maxLength: 100000
       required:
       - proof
+    QueuedReport:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        subjectType:
+          $ref: '#/components/schemas/SubjectTypeEnum'
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        comment:
+          type: string
+          nullable: true
+        content:
+          type: string
+          nullable: true
+          description: The text when it was reported.
+        findings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Finding'
+        listing:
+          allOf:
+          - $ref: '#/components/schemas/ListingCard'
+          nullable: true
+          description: Null if an applicant is reported.
+        reportedUserName:
+          type: string
+          nullable: true
+        reporterCount:
+          type: integer
+          description: The users with an open report about this account.
+        createdAt:
+          type: string
+          format: date-time
+        allowedActions:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueuedReportAllowedActionsEnum'
+      required:
+      - allowedActions
+      - comment
+      - content
+      - createdAt
+      - findings
+      - id
+      - listing
+      - reason
+      - reportedUserName
+      - reporterCount
+      - subjectType
+    QueuedReportAllowedActionsEnum:
+      enum:
+      - dismiss
+      - take_down
+      - suspend
+      type: string
     ReadMarkerRequest:
       type: object
       properties:
@@ -4566,6 +5008,76 @@ components:
           maxLength: 2000
       required:
       - text
+    Report:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+    ReportInputRequest:
+      type: object
+      properties:
+        subjectType:
+          allOf:
+          - $ref: '#/components/schemas/SubjectTypeEnum'
+          description: '`application` reports the other party of an application.'
+        subjectId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        comment:
+          type: string
+          description: Required if `reason` is `other`.
+          maxLength: 1000
+      required:
+      - reason
+      - subjectId
+      - subjectType
+    ReportPage:
+      type: object
+      description: The base class of a list's response. A subclass declares `results`
+        and any further key.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueuedReport'
+        totalCount:
+          type: integer
+      required:
+      - nextCursor
+      - results
+      - totalCount
+    ReportReason:
+      enum:
+      - scam
+      - false_information
+      - discrimination
+      - harassment
+      - other
+      type: string
+    ReusedPhoto:
+      type: object
+      properties:
+        photo:
+          $ref: '#/components/schemas/Photo'
+        listingId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          description: The other account's listing.
+      required:
+      - listingId
+      - photo
     ReviewItem:
       type: object
       description: A pending listing in the review queue.
@@ -4698,6 +5210,50 @@ components:
       - nextCursor
       - results
       - totalCount
+    ReviewSignals:
+      type: object
+      properties:
+        revision:
+          type: integer
+        findings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Finding'
+        reusedPhotos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReusedPhoto'
+        lowRentRatio:
+          type: number
+          format: double
+          nullable: true
+          description: The rent per m² over the median, if that is unusually low.
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Change'
+          description: Since the last approval.
+        addedPhotos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+      required:
+      - addedPhotos
+      - changes
+      - findings
+      - lowRentRatio
+      - reusedPhotos
+      - revision
+    SanctionInputRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          description: The owner reads it.
+          maxLength: 1000
+      required:
+      - reason
     SavedListing:
       type: object
       properties:
@@ -4872,6 +5428,21 @@ components:
       - waiting
       - invited
       - decided
+      type: string
+    SubjectTypeEnum:
+      enum:
+      - listing
+      - message
+      - application
+      type: string
+    TextSignal:
+      enum:
+      - payment_before_viewing
+      - keys_by_post
+      - irreversible_payment
+      - lister_abroad
+      - iban
+      - discrimination
       type: string
     TimelineEntry:
       type: object
@@ -5072,15 +5643,6 @@ components:
       - proposed
       - confirmed
       - declined
-      type: string
-    WarningsEnum:
-      enum:
-      - payment_before_viewing
-      - keys_by_post
-      - irreversible_payment
-      - lister_abroad
-      - iban
-      - discrimination
       type: string
   securitySchemes:
     sessionToken:

@@ -1,3 +1,4 @@
+import gc
 import os
 
 from django.core.asgi import get_asgi_application
@@ -16,6 +17,8 @@ from config.scheduler import handle_lifespan  # noqa: E402
 
 # Loading the city table takes about a second, which the first request must not wait for.
 build_name_index()
+# Otherwise each full garbage collection walks that table, and pauses a request for over 100 ms.
+gc.freeze()
 
 application = ProtocolTypeRouter(
     {

@@ -18,3 +18,11 @@ def get_public_url(allowed_hosts: list[str]) -> str:
     if exact_hosts and not env.str("PUBLIC_URL", default=""):
         return f"https://{exact_hosts[0]}"
     return get_required_value("PUBLIC_URL").rstrip("/")
+
+
+def get_optional_link(name: str) -> str:
+    """Return the URL in the environment variable `name`, or an empty string if it is unset."""
+    url: str = env.str(name, default="").strip()
+    if url and not url.startswith(("https://", "http://", "mailto:")):
+        raise ImproperlyConfigured(f"{name} must start with https://, http:// or mailto:")
+    return url

@@ -7,7 +7,7 @@ from typing import Any
 import django_stubs_ext
 from celery.schedules import crontab
 
-from config.environment import env, get_public_url, get_required_value
+from config.environment import env, get_optional_link, get_public_url, get_required_value
 
 # Makes Django's and DRF's generic classes subscriptable at run time.
 django_stubs_ext.monkeypatch()
@@ -21,6 +21,9 @@ REDIS_URL = env.str("REDIS_URL", default="")
 LETTER_MODEL_URL = env.str("LETTER_MODEL_URL", default="")
 LETTER_MODEL_NAME = get_required_value("LETTER_MODEL_NAME") if LETTER_MODEL_URL else ""
 PURCHASE_VERIFIER = env.str("PURCHASE_VERIFIER", default="")
+OPERATOR_CONTACT_URL = get_optional_link("OPERATOR_CONTACT_URL")
+OPERATOR_TERMS_URL = get_optional_link("OPERATOR_TERMS_URL")
+OPERATOR_PRIVACY_URL = get_optional_link("OPERATOR_PRIVACY_URL")
 
 # The dotted path of a `bleibe.letters.services.LetterWriter`. Empty means that there is none.
 LETTER_WRITER = "bleibe.letters.model_writer.write_letter" if LETTER_MODEL_URL else ""
@@ -53,6 +56,7 @@ INSTALLED_APPS = [
     "bleibe.translations",
     "bleibe.alerts",
     "bleibe.moderation",
+    "bleibe.safety",
     "bleibe.account_data",
 ]
 
@@ -117,7 +121,7 @@ else:
             "OPTIONS": {"MAX_ENTRIES": 100_000},
         }
     }
-    CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+    CHANNEL_LAYERS = {"default": {"BACKEND": "bleibe.realtime.layers.InProcessChannelLayer"}}
 
 # Transport security. TLS ends at a proxy that sets X-Forwarded-Proto and X-Forwarded-For.
 
@@ -158,6 +162,8 @@ THROTTLE_RATES = {
     "change_viewing": "200/hour",
     "create_translation": "120/hour",
     "upload_media": "300/hour",
+    "create_report": "20/hour",
+    "export_account": "3/hour",
 }
 
 REST_FRAMEWORK: dict[str, Any] = {
@@ -203,6 +209,8 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "UtilitiesVerdict": "bleibe.city_stats.price_rules.UtilitiesVerdict",
         "ListingState": "bleibe.listings.models.ListingState",
         "MediaKind": "bleibe.media.models.MediaKind",
+        "TextSignal": "bleibe.text_signals.rules.TextSignal",
+        "ReportReason": "bleibe.safety.models.ReportReason",
         "TravelMode": "bleibe.commute.models.TravelMode",
         "NotificationKind": "bleibe.notifications.models.NotificationKind",
         "NotificationOutcome": "bleibe.notifications.models.NotificationOutcome",

@@ -17,6 +17,7 @@ urlpatterns = [
     path("", include("bleibe.notifications.urls")),
     path("", include("bleibe.alerts.urls")),
     path("", include("bleibe.moderation.urls")),
+    path("", include("bleibe.safety.urls")),
     path("", include("bleibe.account_data.urls")),
 ]
 

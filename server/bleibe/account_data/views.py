@@ -1,13 +1,19 @@
+from django.conf import settings
+from django.http import StreamingHttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
+from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from bleibe.account_data.export import build_export_response
+from bleibe.account_data.serializers import OperatorLinksSerializer
 from bleibe.account_data.services import delete_account, sign_out
 from bleibe.accounts.authentication import AuthenticatedRequest
 from bleibe.accounts.serializers import AccountInputSerializer, AccountSerializer
 from bleibe.accounts.services import update_account
 from bleibe.core.serializers import validate_input
+from bleibe.core.views import PublicView
 
 
 class AccountView(APIView):
@@ -36,3 +42,18 @@ class SignOutView(APIView):
         """Revokes this session and closes its WebSocket. Other devices stay signed in."""
         sign_out(user=request.user, jti=request.auth["jti"])
         return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class ExportView(APIView):
+    throttle_scope = "export_account"
+
+    @extend_schema(operation_id="exportAccount", responses={(200, "application/zip"): bytes})
+    def get(self, request: AuthenticatedRequest) -> StreamingHttpResponse:
+        """The user's rows as JSON files, with their photos and documents."""
+        return build_export_response(user=request.user)
+
+
+class OperatorLinksView(PublicView):
+    @extend_schema(operation_id="getOperatorLinks", responses=OperatorLinksSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(OperatorLinksSerializer(settings).data)

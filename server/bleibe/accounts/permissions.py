@@ -7,4 +7,5 @@ from bleibe.accounts.models import User
 
 class IsModerator(BasePermission):
     def has_permission(self, request: Request, view: APIView) -> bool:
-        return isinstance(request.user, User) and request.user.is_moderator
+        user = request.user
+        return isinstance(user, User) and user.is_moderator and not user.is_suspended

@@ -26,6 +26,10 @@ class AccountSerializer(serializers.Serializer[User]):
     monthlyQuota = serializers.SerializerMethodField("get_monthly_quota")
     photoLimit = serializers.SerializerMethodField("get_photo_limit")
     isLetterWriterAvailable = serializers.SerializerMethodField("is_letter_writer_available")
+    isTranslatorAvailable = serializers.SerializerMethodField("is_translator_available")
+    suspensionReason = serializers.SerializerMethodField(
+        "get_suspension_reason", help_text="Null unless the account is suspended."
+    )
     createdAt = serializers.DateTimeField(source="created_at")
 
     def get_display_name(self, user: User) -> str | None:
@@ -34,6 +38,9 @@ class AccountSerializer(serializers.Serializer[User]):
     @extend_schema_field(serializers.ChoiceField(Plan.choices))
     def get_plan(self, user: User) -> Plan:
         return Plan.PLUS if user.has_plus else Plan.FREE
+
+    def get_suspension_reason(self, user: User) -> str | None:
+        return user.suspension_reason if user.is_suspended else None
 
     def get_plan_expiry(self, user: User) -> datetime | None:
         return user.plan_expires_at if user.has_plus else None
@@ -49,6 +56,9 @@ class AccountSerializer(serializers.Serializer[User]):
 
     def is_letter_writer_available(self, user: User) -> bool:
         return bool(settings.LETTER_WRITER)
+
+    def is_translator_available(self, user: User) -> bool:
+        return bool(settings.TRANSLATOR)
 
 
 class AccountInputSerializer(serializers.Serializer[Any]):

@@ -67,6 +67,9 @@ class Application(models.Model):
             ),
         )
 
+    def get_other_party_id(self, user_id: int) -> int | None:
+        return self.lister_id if user_id == self.seeker_id else self.seeker_id
+
     @property
     def lister_id(self) -> int | None:
         return self.listing.owner_id if self.listing else None
@@ -135,6 +138,10 @@ class ListingSnapshot(models.Model):
     @property
     def city(self) -> City:
         return load_place_table().cities_by_id[self.city_id]
+
+    @property
+    def address(self) -> str:
+        return f"{self.street}, {self.postcode} {self.city.name}"
 
     @property
     def warm_rent(self) -> Decimal:

@@ -6,6 +6,7 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from bleibe.accounts.models import User
+from bleibe.accounts.restrictions import require_contact
 from bleibe.applications.errors import OwnListingError
 from bleibe.applications.models import Application, ApplicationStatus
 from bleibe.applications.state_machine import UNANSWERED_STATUSES
@@ -41,6 +42,7 @@ def get_listing_open_to_seeker(*, seeker: User, listing_id: int) -> Listing:
     listing = get_available_listing(listing_id=listing_id)
     if listing.owner_id == seeker.pk:
         raise OwnListingError
+    require_contact(sender=seeker, recipient_id=listing.owner_id)
     return listing
 
 
@@ -48,7 +50,7 @@ def get_application(*, user: User, application_id: int) -> Application:
     """Return an application of which `user` is the seeker or the lister, or raise a 404."""
     applications = Application.objects.filter(Q(seeker=user) | Q(listing__owner=user))
     return get_object_or_404(
-        select_thread_fields(applications, user=user)
+        select_thread_fields(applications, user_id=user.pk)
         .select_related("applicant", "listing_snapshot__cover_photo")
         .prefetch_related(
             Prefetch("shared_documents", Document.objects.select_related("media_file"))
@@ -64,7 +66,7 @@ def list_sent_applications(
     applications = seeker.applications.select_related("listing_snapshot__cover_photo")
     if status_group:
         applications = applications.filter(status__in=STATUSES_BY_GROUP[status_group])
-    applications = select_thread_fields(applications, user=seeker)
+    applications = select_thread_fields(applications, user_id=seeker.pk)
     return paginate(applications, ordering=("-updated_at", "-id"), cursor=cursor)
 
 
@@ -77,7 +79,7 @@ def list_inbox_applications(
     )
     if status:
         applications = applications.filter(status=status)
-    applications = select_thread_fields(applications, user=listing.owner)
+    applications = select_thread_fields(applications, user_id=listing.owner_id)
     return paginate(applications, ordering=("-priority", "id"), cursor=cursor)
 
 

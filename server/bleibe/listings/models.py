@@ -207,6 +207,10 @@ class Listing(models.Model):
         return None if self.city_id is None else get_city(self.city_id)
 
     @property
+    def address(self) -> str:
+        return f"{self.street}, {self.postcode} {self.city.name if self.city else ''}"
+
+    @property
     def public_postcode(self) -> str | None:
         """The postcode is public only in place of a missing district."""
         return None if self.district else self.postcode or None

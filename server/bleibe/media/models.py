@@ -4,6 +4,17 @@ from django.conf import settings
 from django.db import models
 from django.utils import timezone
 
+DHASH_LENGTH = 32
+DHASH_BAND_LENGTH = 4
+# The parts of `dhash` that are indexed, by their start index. Django's Substr binds its positions
+# as parameters, and SQLite then does not recognise the indexed expression.
+DHASH_BANDS = {
+    start_index: models.Func(
+        "dhash", template=f"SUBSTR(%(expressions)s, {start_index + 1}, {DHASH_BAND_LENGTH})"
+    )
+    for start_index in range(0, DHASH_LENGTH, DHASH_BAND_LENGTH)
+}
+
 
 class MediaKind(models.TextChoices):
     PHOTO = "photo"
@@ -39,9 +50,13 @@ class MediaFile(models.Model):
     height = models.PositiveSmallIntegerField(default=0)
     blurhash = models.CharField(max_length=32, default="")
     # A 128-bit perceptual hash in hexadecimal. Copies of one picture differ in few bits.
-    dhash = models.CharField(max_length=32, default="")
+    dhash = models.CharField(max_length=DHASH_LENGTH, default="")
 
     class Meta:
+        indexes = [
+            models.Index(band, name=f"media_file_dhash_{start_index}")
+            for start_index, band in DHASH_BANDS.items()
+        ]
         constraints = [
             models.CheckConstraint(
                 name="media_file_kind_is_known",

@@ -54,11 +54,7 @@ def _record_decision(*, listing: Listing, moderator: User, outcome: Outcome) -> 
 def _notify_owner(decision: Decision) -> None:
     listing = decision.listing
     catalog = load_catalog("moderation", listing.owner.language)
-    city_name = listing.city.name if listing.city else ""
-    values = {
-        "address": f"{listing.street}, {listing.postcode} {city_name}",
-        "reason": decision.reason,
-    }
+    values = {"address": listing.address, "reason": decision.reason}
     queue_mail(
         user_id=listing.owner_id,
         subject=catalog.format_text(f"{decision.outcome}_subject"),

@@ -12,6 +12,7 @@ from dev.seed.applications import create_sent_applications, fill_inbox
 from dev.seed.files import create_original_photos
 from dev.seed.listing_builder import ListingBuilder
 from dev.seed.listings import create_lister_listings, create_market_listings, create_review_queue
+from dev.seed.safety import add_review_signals, create_reports
 from dev.seed.seekers import (
     PLUS_SEEKER_PERSONA,
     SEEKER_PERSONA,
@@ -42,7 +43,8 @@ def seed_demo_data() -> None:
     )
     market_listings = create_market_listings(builder=listing_builder, landlords=landlords)
     lister_listings = create_lister_listings(builder=listing_builder, lister=logins.lister)
-    create_review_queue(builder=listing_builder, landlords=landlords)
+    review_queue = create_review_queue(builder=listing_builder, landlords=landlords)
+    add_review_signals(queue=review_queue, moderator=logins.moderator)
     recompute_city_stats()
 
     profile_builder = create_profile_builder(owner=landlords[0])
@@ -52,6 +54,7 @@ def seed_demo_data() -> None:
     fill_inbox(listing=lister_listings.popular_flat, applicants=applicants)
     fill_inbox(listing=lister_listings.shared_room, applicants=applicants[-3:])
     create_seeker_activity(logins=logins, market_listings=market_listings)
+    create_reports(reporters=applicants, listings=market_listings[24::31])
 
     # The status mails of the demo applications would flood the console at the first start.
     QueuedMail.objects.all().delete()

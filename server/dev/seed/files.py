@@ -1,12 +1,13 @@
 """The demo photos and documents. Each is processed once, and its copies are hard links."""
 
 import io
+import secrets
 from pathlib import Path
 
 from PIL import Image, ImageDraw
 
 from bleibe.accounts.models import User
-from bleibe.media.models import MediaFile, MediaKind, Variant
+from bleibe.media.models import DHASH_LENGTH, MediaFile, MediaKind, Variant
 from bleibe.media.services import create_media_file
 from bleibe.media.storage import get_file_path
 
@@ -48,7 +49,8 @@ def copy_media_file(original: MediaFile, *, owner: User) -> MediaFile:
         width=original.width,
         height=original.height,
         blurhash=original.blurhash,
-        dhash=original.dhash,
+        # Each copy stands for a photo of another home, so it must not count as reused.
+        dhash=original.dhash and secrets.token_hex(DHASH_LENGTH // 2),
     )
     get_file_path(copy).parent.mkdir(exist_ok=True)
     for variant in Variant if original.media_kind == MediaKind.PHOTO else [Variant.FULL]:

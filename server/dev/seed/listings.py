@@ -101,7 +101,7 @@ def create_lister_listings(*, builder: ListingBuilder, lister: User) -> ListerLi
     return ListerListings(popular_flat=popular_flat, shared_room=shared_room)
 
 
-def create_review_queue(*, builder: ListingBuilder, landlords: list[User]) -> None:
+def create_review_queue(*, builder: ListingBuilder, landlords: list[User]) -> list[Listing]:
     listings = [
         builder.build_listing(
             owner=landlords[index],
@@ -113,3 +113,4 @@ def create_review_queue(*, builder: ListingBuilder, landlords: list[User]) -> No
         for index, pricing in enumerate(REVIEW_QUEUE_PRICINGS)
     ]
     builder.save_listings([mark_unpublished(listing, ListingState.PENDING) for listing in listings])
+    return listings

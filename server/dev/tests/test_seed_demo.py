@@ -124,3 +124,20 @@ def test_lister_has_an_inbox_of_24_with_4_priority_applicants():
 
 def test_moderator_has_a_queue(sign_in):
     assert len(sign_in("moderator").get("/moderation/listings").json()["results"]) == 7
+
+
+def test_queue_mixes_clean_and_flagged_listings(sign_in):
+    client = sign_in("moderator")
+
+    signals = [
+        client.get(f"/moderation/listings/{listing['id']}/signals").json()
+        for listing in client.get("/moderation/listings").json()["results"]
+    ]
+
+    assert [len(entry["findings"]) for entry in signals] == [0, 4, 0, 1, 0, 0, 0]
+    assert [len(entry["reusedPhotos"]) for entry in signals] == [0, 1, 0, 0, 0, 0, 0]
+    assert [len(entry["changes"]) for entry in signals] == [0, 0, 0, 0, 0, 0, 2]
+
+
+def test_moderator_has_3_reports(sign_in):
+    assert sign_in("moderator").get("/moderation/reports").json()["totalCount"] == 3

@@ -20,6 +20,7 @@ from bleibe.media.services import create_media_file
 from bleibe.media.tests.factories import PDF_CONTENT, DocumentFileFactory, PhotoFileFactory
 from bleibe.profiles.tests.factories import SeekerFactory
 from bleibe.replies.tests.factories import MessageFactory, ViewingFactory
+from bleibe.safety.tests.factories import ReportFactory
 
 
 @pytest.fixture(autouse=True)
@@ -187,3 +188,13 @@ def sign_in_code(api_client):
 @pytest.fixture
 def purchase_proof():
     return json.dumps({"transactionId": "1", "period": "weekly"})
+
+
+@pytest.fixture
+def report(sent_application):
+    return str(ReportFactory(listing=sent_application.listing).pk)
+
+
+@pytest.fixture
+def block(seeker, lister):
+    return str(seeker.blocks.create(blocked=lister, label="Weserstraße 12").pk)

@@ -5,6 +5,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from bleibe.accounts.models import Block
 from bleibe.applications.models import (
     Application,
     ApplicationStatus,
@@ -29,6 +30,8 @@ from bleibe.media.serializers import PhotoSerializer
 from bleibe.profiles.fields import OptionalTextField
 from bleibe.profiles.models import Currency, Document, DocumentKind
 from bleibe.profiles.serializers import DocumentSerializer, ProfileFieldsSerializer
+from bleibe.text_signals.detection import detect_payment_signals
+from bleibe.text_signals.rules import TextSignal
 
 
 class AppliedListingSerializer(serializers.Serializer[ListingSnapshot]):
@@ -127,6 +130,13 @@ class ApplicationSerializer(ApplicationCardSerializer):
     letterDe = OptionalTextField(source="letter_de", help_text="Null once anonymised.")
     letterSource = serializers.ChoiceField(LetterSource.choices, source="letter_source")
     isListingAvailable = serializers.SerializerMethodField("get_is_listing_available")
+    isListingTakenDown = serializers.SerializerMethodField("get_is_listing_taken_down")
+    noteWarnings = serializers.SerializerMethodField(
+        "get_note_warnings", help_text="The payment signals in the lister's notes, for the seeker."
+    )
+    blockId = serializers.SerializerMethodField(
+        "get_block_id", help_text="The requesting user's block of the other party."
+    )
     timeline = TimelineEntrySerializer(source="status_changes", many=True)
     sharedDocIds = serializers.SerializerMethodField("get_shared_document_ids")
     sharedDocuments = DocumentSerializer(
@@ -144,6 +154,22 @@ class ApplicationSerializer(ApplicationCardSerializer):
 
     def get_is_listing_available(self, application: Application) -> bool:
         return application.listing is not None and application.listing.is_available
+
+    def get_is_listing_taken_down(self, application: Application) -> bool:
+        return application.listing is not None and application.listing.taken_down_at is not None
+
+    @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(TextSignal.choices)))
+    def get_note_warnings(self, application: Application) -> list[TextSignal]:
+        if application.seeker_id != self.user_id:
+            return []
+        notes = application.status_changes.values_list("lister_note", flat=True)
+        return detect_payment_signals("\n".join(notes))
+
+    def get_block_id(self, application: Application) -> str | None:
+        block = Block.objects.filter(
+            blocker=self.user_id, blocked=application.get_other_party_id(self.user_id)
+        ).first()
+        return str(block.pk) if block else None
 
     def get_shared_document_ids(self, application: Application) -> list[str]:
         return [str(document.pk) for document in application.accessible_documents]

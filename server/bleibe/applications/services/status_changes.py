@@ -6,6 +6,7 @@ from django.db.models.functions import Least
 from django.utils import timezone
 
 from bleibe.accounts.models import User
+from bleibe.accounts.restrictions import can_contact, list_contactable_users, require_contact
 from bleibe.applications.errors import InvalidApplicationStatusError
 from bleibe.applications.events import publish_status_event
 from bleibe.applications.mail import queue_status_mail
@@ -17,6 +18,7 @@ from bleibe.applications.state_machine import (
     get_allowed_actions,
     get_role,
 )
+from bleibe.applications.threads import THREAD_STATUSES
 from bleibe.core.errors import ForbiddenError
 from bleibe.listings.models import Listing
 from bleibe.notifications.models import NotificationKind
@@ -33,6 +35,11 @@ def change_status(
         raise ForbiddenError
     if transition.action not in get_allowed_actions(application, user_id=user.pk):
         raise InvalidApplicationStatusError
+    if status in THREAD_STATUSES:
+        require_contact(sender=user, recipient_id=application.seeker_id)
+    # A block does not prevent a decline, but a note is a message.
+    if lister_note and not can_contact(sender=user, recipient_id=application.seeker_id):
+        lister_note = ""
     applications = Application.objects.filter(pk=application.pk)
     if not apply_status(applications=applications, status=status, lister_note=lister_note):
         raise InvalidApplicationStatusError
@@ -43,15 +50,19 @@ def change_status(
         end_document_access(applications=applications)
 
 
+@transaction.atomic
 def decline_applications(
     *, listing: Listing, application_ids: Collection[int], lister_note: str = ""
 ) -> list[int]:
     """Decline the listing's open applications among `application_ids`, and return their ids."""
-    return apply_status(
-        applications=listing.applications.filter(pk__in=application_ids),
+    applications = listing.applications.filter(pk__in=application_ids)
+    ids_with_note = apply_status(
+        applications=applications.filter(seeker__in=list_contactable_users(sender=listing.owner)),
         status=ApplicationStatus.DECLINED,
         lister_note=lister_note,
     )
+    ids_without_note = apply_status(applications=applications, status=ApplicationStatus.DECLINED)
+    return sorted(ids_with_note + ids_without_note)
 
 
 def mark_status_seen(*, application: Application, user: User) -> None:

@@ -48,7 +48,7 @@ def build_detail(*, listing: Listing, viewer: User) -> ListingDetail:
         is_location_exact=exact_point is not None,
         photos=photos,
         photo_refs=[photo.file_ref for photo in photos] if card.is_own else None,
-        checks=check_offer(offer=_build_offer(listing), includes_insights=viewer.has_plus),
+        checks=check_offer(offer=build_offer(listing), includes_insights=viewer.has_plus),
         application=application,
         reject_reason=(listing.reject_reason or None) if is_manager else None,
         allowed_actions=list_allowed_actions(listing=listing, user=viewer),
@@ -65,7 +65,7 @@ def _find_active_application(*, listing: Listing, seeker: User) -> ApplicationRe
     return ApplicationReference(*row) if row else None
 
 
-def _build_offer(listing: Listing) -> Offer:
+def build_offer(listing: Listing) -> Offer:
     return Offer(
         country=listing.country,
         type=listing.type,

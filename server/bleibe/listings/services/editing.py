@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from bleibe.accounts.models import User
 from bleibe.accounts.plans import get_photo_limit
+from bleibe.accounts.restrictions import require_active_account
 from bleibe.listings.errors import ListingLimitError, PhotoLimitError
 from bleibe.listings.models import Listing, ListingPhoto, ListingState
 from bleibe.listings.services.locations import LOCATION_INPUTS, apply_location
@@ -21,6 +22,7 @@ MAX_OPEN_LISTING_COUNT = 500
 
 @transaction.atomic
 def create_listing(*, owner: User, values: Mapping[str, Any]) -> Listing:
+    require_active_account(user=owner)
     if owner.listings.exclude(state=ListingState.CLOSED).count() >= MAX_OPEN_LISTING_COUNT:
         raise ListingLimitError
     listing = Listing(owner=owner)
@@ -33,6 +35,7 @@ def create_listing(*, owner: User, values: Mapping[str, Any]) -> Listing:
 @transaction.atomic
 def update_listing(*, listing: Listing, values: Mapping[str, Any]) -> None:
     """Store a new revision. Values that change nothing leave a published listing published."""
+    require_active_account(user=listing.owner)
     require_action(listing, ListingAction.EDIT)
     previous_content = listing.get_content()
     previous_photo_ids = list(listing.photos.values_list("file_id", flat=True))

@@ -3,6 +3,7 @@
 from django.db import transaction
 from django.utils import timezone
 
+from bleibe.accounts.restrictions import require_active_account
 from bleibe.listings.errors import InvalidListingStateError
 from bleibe.listings.models import Listing, ListingState
 from bleibe.listings.services.validation import validate_completeness
@@ -10,6 +11,7 @@ from bleibe.listings.transitions import ListingAction, apply_transition, require
 
 
 def submit_listing(*, listing: Listing) -> None:
+    require_active_account(user=listing.owner)
     require_action(listing, ListingAction.SUBMIT)
     validate_completeness(listing)
     apply_transition(listing, ListingAction.SUBMIT, submitted_at=timezone.now(), reject_reason="")

@@ -1,0 +1,34 @@
+from bleibe.applications.tests.factories import LETTER
+
+REASON = "Sie haben Geld vor der Besichtigung verlangt."
+
+
+def post_report(client, subject, **body):
+    subject_fields = {"subjectType": subject._meta.model_name, "subjectId": str(subject.pk)}
+    return client.post("/reports", {**subject_fields, "reason": "scam", **body})
+
+
+def post_decision(client, report, action, reason=REASON):
+    return client.post(f"/moderation/reports/{report.pk}/{action}", {"reason": reason})
+
+
+def post_application(client, listing):
+    body = {"letterDe": LETTER, "letterSource": "manual", "sharedDocIds": []}
+    return client.post("/applications", {"listingId": str(listing.pk), **body})
+
+
+def post_message(client, application):
+    body = {"clientId": "client-id-1", "text": "Guten Tag"}
+    return client.post(f"/applications/{application.pk}/messages", body)
+
+
+def list_queue(client):
+    return client.get("/moderation/reports").json()["results"]
+
+
+def get_refusal(response):
+    return response.status_code, response.json()["code"]
+
+
+def list_mail_subjects(user):
+    return [mail.subject for mail in user.queued_mails.order_by("pk")]
