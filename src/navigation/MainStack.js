@@ -7,12 +7,15 @@ import { CommutePlacesScreen } from '../screens/CommutePlacesScreen';
 import { ListingDetailScreen } from '../screens/ListingDetailScreen';
 import { ListingFormScreen } from '../screens/ListingFormScreen';
 import { ListingInboxScreen } from '../screens/ListingInboxScreen';
+import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { ProfileHouseholdScreen } from '../screens/ProfileHouseholdScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ProfileWorkScreen } from '../screens/ProfileWorkScreen';
 import { ReviewListingScreen } from '../screens/ReviewListingScreen';
+import { ThreadScreen } from '../screens/ThreadScreen';
 import { MainTabs } from './MainTabs';
+import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
 
 const Stack = createNativeStackNavigator();
 
@@ -26,7 +29,10 @@ export function MainStack() {
       <Stack.Screen name="ReviewListing" component={ReviewListingScreen} />
       <Stack.Screen name="ListingInbox" component={ListingInboxScreen} />
       <Stack.Screen name="Applicant" component={ApplicantScreen} />
+      <Stack.Screen name="Thread" component={ThreadScreen} />
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
       <Stack.Screen name="CommutePlaces" component={CommutePlacesScreen} />
       <Stack.Screen name="CommutePlaceForm" component={CommutePlaceFormScreen} />
       <Stack.Screen name="CompleteProfile" component={ProfileScreen} />

@@ -1,42 +1,39 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { EmptyState } from '../components/feedback/EmptyState';
-import { PagedList } from '../components/layout/PagedList';
 import { Screen } from '../components/layout/Screen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
-import { SavedListingRow } from '../features/saved/SavedListingRow';
-import { useSavedListings } from '../features/saved/savedQueries';
-import { useRemoveSavedListing } from '../features/saved/useRemoveSavedListing';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { SavedSearchList } from '../features/alerts/SavedSearchList';
+import { SavedListingList } from '../features/saved/SavedListingList';
 
-const getEntryKey = (entry) => entry.listingId;
+const SECTIONS = ['homes', 'searches'];
 
-export function SavedScreen({ navigation }) {
+export function SavedScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const query = useSavedListings();
-  const removeSavedListing = useRemoveSavedListing();
+  const section = route.params?.section ?? 'homes';
+  const openSearch = () => navigation.navigate('Search');
+  const openFilters = (filters) =>
+    navigation.navigate('Search', { request: { id: Date.now(), filters } });
   return (
     <Screen>
       <ScreenHeader isTab title={t('tabs.Saved')} />
-      <PagedList
-        query={query}
-        keyExtractor={getEntryKey}
-        renderItem={(entry) => (
-          <SavedListingRow
-            entry={entry}
-            onOpen={() => navigation.navigate('ListingDetail', { listingId: entry.listingId })}
-            onRemove={() => removeSavedListing(entry)}
-          />
-        )}
-        emptyState={
-          <EmptyState
-            icon="heart-outline"
-            title={t('saved.emptyTitle')}
-            message={t('saved.emptyMessage')}
-            actionLabel={t('search.title')}
-            onAction={() => navigation.navigate('Search')}
-          />
-        }
-      />
+      <View className="bg-surface px-gutter pb-gap">
+        <SegmentedControl
+          label={t('tabs.Saved')}
+          options={SECTIONS.map((value) => ({ value, label: t(`saved.sections.${value}`) }))}
+          value={section}
+          onChange={(value) => navigation.setParams({ section: value })}
+        />
+      </View>
+      {section === 'homes' ? (
+        <SavedListingList
+          onOpenListing={(listingId) => navigation.navigate('ListingDetail', { listingId })}
+          onSearch={openSearch}
+        />
+      ) : (
+        <SavedSearchList onOpenFilters={openFilters} onSearch={openSearch} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 /** The first part of each query key that an event makes stale. */
 const QUERY_KEY_ROOTS = {
+  'account.suspended': ['account', 'ownListings', 'listing'],
   'application.new': ['inbox', 'ownListings', 'badges'],
   'application.status': [
     'application',
@@ -8,7 +9,10 @@ const QUERY_KEY_ROOTS = {
     'ownListings',
     'listing',
     'badges',
+    'messages',
   ],
+  'notification.new': ['notifications', 'badges'],
+  'message.new': ['messages', 'application', 'applications', 'inbox', 'ownListings', 'badges'],
   'listing.state': ['ownListings', 'listing'],
 };
 

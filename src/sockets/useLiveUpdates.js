@@ -8,10 +8,11 @@ import { isQueryAffectedByAnyEvent, isQueryAffectedByEvent } from './eventQueryK
 // Closing a listing sends one event for each application, and they should cause one refetch.
 const EVENT_BATCH_DELAY_MS = 100;
 
-/** Refetches the queries that the server's events make stale. */
-export function useLiveUpdates({ token, onUnauthorized }) {
+/** Refetches the queries that the server's events make stale, and passes each to `onEvent`. */
+export function useLiveUpdates({ token, onEvent, onUnauthorized }) {
   const { apiUrl, WebSocket } = useServices();
   const queryClient = useQueryClient();
+  const handleEvent = useEffectEvent(onEvent);
   const handleUnauthorized = useEffectEvent(onUnauthorized);
 
   useEffect(() => {
@@ -30,6 +31,7 @@ export function useLiveUpdates({ token, onUnauthorized }) {
       openSocket: () => new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/ws`),
       onReady: () => queryClient.invalidateQueries({ predicate: isQueryAffectedByAnyEvent }),
       onEvent: (event) => {
+        handleEvent(event);
         pendingEvents.push(event);
         if (pendingEvents.length > 1) return;
         batchTimer = setTimeout(invalidateAffectedQueries, EVENT_BATCH_DELAY_MS);

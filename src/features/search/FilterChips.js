@@ -1,29 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '../../components/Chip';
-import { useFormatters } from '../../i18n/useFormatters';
-import { CHIP_FILTER_NAMES, getRentCurrency, isFilterActive } from './searchParams';
+import { CHIP_FILTER_NAMES, isFilterActive } from './searchParams';
+import { useFilterValueFormatters } from './useFilterValueFormatters';
 
 const SHEET_FILTER_NAMES = CHIP_FILTER_NAMES.filter((name) => name !== 'registration');
 
-/** Returns, by filter name, the function that words an active filter's value. */
-function useValueFormatters(country) {
-  const { t } = useTranslation();
-  const { formatArea, formatDate, formatMoney, joinParts } = useFormatters();
-  return {
-    radiusKm: (value) => t('units.kilometers', { value }),
-    types: (types) => joinParts(types.map((type) => t(`homeTypes.${type}`))),
-    maxWarmRent: (amount) =>
-      t('search.atMost', { value: formatMoney(amount, getRentCurrency(country)) }),
-    minRooms: (count) => t('search.roomsAtLeast', { count }),
-    minArea: (areaM2) => t('search.atLeast', { value: formatArea(areaM2) }),
-    availableFrom: (date) => t('search.byDate', { date: formatDate(date) }),
-  };
-}
-
 export function FilterChips({ search: { filters, origin, changeFilters }, onOpenFilter }) {
   const { t } = useTranslation();
-  const valueFormatters = useValueFormatters(filters.country);
+  const valueFormatters = useFilterValueFormatters(filters.country);
 
   function renderChip(name, isActive) {
     return (

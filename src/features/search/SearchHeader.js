@@ -11,20 +11,24 @@ import { FilterChips } from './FilterChips';
 import { LocationField } from './LocationField';
 import { getActiveFilterNames } from './searchParams';
 
-function Greeting() {
+function Greeting({ action }) {
   const { t } = useTranslation();
   const name = useAccount().data?.displayName?.split(' ')[0];
   return (
-    <View className="min-h-touch justify-center pb-1">
-      <Text role="heading" variant="title" color="surface" numberOfLines={1}>
+    <View className="min-h-touch flex-row items-center gap-2 pb-1">
+      <Text role="heading" variant="title" color="surface" numberOfLines={1} className="flex-1">
         {name ? t('search.greeting', { name }) : t('search.title')}
       </Text>
+      {action}
     </View>
   );
 }
 
-/** `onOpenFilter` takes a filter's name, or null for all. `isCompact` leaves out the greeting. */
-export function SearchHeader({ search, onOpenFilter, isCompact = false }) {
+/**
+ * `onOpenFilter` takes a filter's name, or null for all. `isCompact` leaves out the greeting and
+ * the `action` beside it.
+ */
+export function SearchHeader({ search, onOpenFilter, action, isCompact = false }) {
   const { t } = useTranslation();
   const activeFilterCount = getActiveFilterNames(search.filters).length;
   const card = (
@@ -46,7 +50,7 @@ export function SearchHeader({ search, onOpenFilter, isCompact = false }) {
   );
   return (
     <View className="gap-2">
-      <BrandBand card={card}>{!isCompact && <Greeting />}</BrandBand>
+      <BrandBand card={card}>{!isCompact && <Greeting action={action} />}</BrandBand>
       <OfflineBanner className="mx-gutter mt-1" />
       <FilterChips search={search} onOpenFilter={onOpenFilter} />
     </View>

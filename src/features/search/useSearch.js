@@ -28,6 +28,12 @@ export function useSearch() {
     dispatch(citySelected(city));
   }
 
+  function replaceFilters(newFilters) {
+    clearOrigin();
+    changeFilters(newFilters);
+    changeSort('newest');
+  }
+
   function clearLocation() {
     clearOrigin();
     changeFilters({ city: null, country: null });
@@ -41,6 +47,7 @@ export function useSearch() {
     recentCities: stored.recentCities,
     isLocating,
     changeFilters,
+    replaceFilters,
     resetFilters: () => changeFilters(getDefaultFilters(getActiveFilterNames(filters))),
     changeSort,
     selectCity,

@@ -57,10 +57,11 @@ function countUnreadMessages(applications, role) {
     .reduce((total, row) => total + row.unreadMessageCount, 0);
 }
 
-function getBadges({ state: { applications } }) {
+function getBadges({ state: { applications, notifications } }) {
   return {
     unseenStatusChangeCount: applications.filter((row) => row.hasUnseenStatusChange).length,
     newApplicationCount: applications.filter((row) => row.allowedActions.includes('view')).length,
+    unreadNotificationCount: notifications.filter((row) => !row.isRead).length,
     unreadSeekerMessageCount: countUnreadMessages(applications, 'seeker'),
     unreadListerMessageCount: countUnreadMessages(applications, 'lister'),
   };

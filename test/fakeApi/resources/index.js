@@ -7,8 +7,12 @@ import { commuteResource } from './commute';
 import { listingsResource } from './listings';
 import { mediaResource } from './media';
 import { moderationResource } from './moderation';
+import { notificationsResource } from './notifications';
 import { ownListingsResource } from './ownListings';
 import { profileResource } from './profile';
+import { repliesResource } from './replies';
+import { savedSearchesResource } from './savedSearches';
+import { safetyResource } from './safety';
 
 /** Each resource has `handlers` by operation id, and may have `createState`. */
 export const resources = [
@@ -21,6 +25,10 @@ export const resources = [
   listingsResource,
   mediaResource,
   moderationResource,
+  notificationsResource,
   ownListingsResource,
   profileResource,
+  repliesResource,
+  safetyResource,
+  savedSearchesResource,
 ];
