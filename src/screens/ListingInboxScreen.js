@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../components/Button';
 import { EmptyState } from '../components/feedback/EmptyState';
+import { IconButton } from '../components/IconButton';
 import { PagedList } from '../components/layout/PagedList';
 import { Screen } from '../components/layout/Screen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
@@ -24,9 +24,8 @@ function InboxHeader({ listingId, selection }) {
   const { formatHeadline } = useListingTexts();
   const { data: listing } = useListing(listingId);
   const selectButton = (
-    <Button
-      variant="link"
-      size="compact"
+    <IconButton
+      icon={selection.isActive ? 'close' : 'checkbox-multiple-marked-outline'}
       label={selection.isActive ? t('common.cancel') : t('inbox.selection.start')}
       onPress={selection.isActive ? selection.exit : selection.selectNone}
     />

@@ -7,6 +7,10 @@ import { navigateTo, renderApp, setNetworkConnected } from '../renderApp';
 const findButton = (name) => screen.findByRole('button', { name });
 const pressButton = async (name) => fireEvent.press(await findButton(name));
 
+function waitUntilHidden(text) {
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+}
+
 function renderList(...applications) {
   return renderApp({ route: 'Applications', state: { applications } });
 }
@@ -113,6 +117,7 @@ describe('an application', () => {
     await pressButton('Withdraw application');
     expect(api.getRequests('updateApplication')).toEqual([]);
     await pressButton('Withdraw');
+    await waitUntilHidden('Withdraw this application?');
 
     expect(await findButton('Apply again')).toBeOnTheScreen();
     expect(api.state.applications[0].status).toBe('withdrawn');
@@ -128,6 +133,7 @@ describe('an application', () => {
 
     expect(await screen.findByText(/has changed in the meantime/)).toBeOnTheScreen();
     await pressButton('Cancel');
+    await waitUntilHidden('Withdraw this application?');
     expect(await screen.findByText(/Never pay before/)).toBeOnTheScreen();
   });
 
@@ -146,6 +152,7 @@ describe('an application', () => {
 
     await fireEvent.press(await screen.findByRole('switch', { name: 'ID' }));
     await pressButton('Save');
+    await waitUntilHidden('Add a document in your profile');
 
     expect(await findButton(/ID\s*JPEG/)).toBeOnTheScreen();
     expect(api.getRequests('updateApplication')[0].body).toEqual({ sharedDocIds: ['1', '2'] });

@@ -14,7 +14,7 @@ function Address({ listing: { street, postcode, city } }) {
       <View className="flex-row items-center gap-gap pt-1">
         <IconBox icon="map-marker-outline" />
         <View className="shrink">
-          <GermanText weight="medium">{`${street}, ${postcode} ${city}`}</GermanText>
+          <GermanText weight="medium">{`${street}, ${postcode}\u00a0${city}`}</GermanText>
         </View>
       </View>
     </>

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { STATUS_APPEARANCES } from '../applications/statusAppearances';
+
+// In a narrower window the badges go below the name, which would otherwise break inside a word.
+const MIN_BADGE_COLUMN_WINDOW_WIDTH = 360;
 
 function getInitials(displayName) {
   const words = displayName.split(' ');
@@ -27,11 +30,26 @@ function Avatar({ applicant }) {
   );
 }
 
+function Badges({ application: { priority, status }, className }) {
+  const { t } = useTranslation();
+  return (
+    <View className={className}>
+      {priority && <Badge tone="plus" icon="lightning-bolt" label={t('inbox.priority')} />}
+      <Badge
+        tone={status === 'sent' ? 'warning' : STATUS_APPEARANCES[status].tone}
+        label={t(`inbox.status.${status}`)}
+      />
+    </View>
+  );
+}
+
 /** Name, occupation, priority and status. `leading` replaces the avatar. */
 export function ApplicantIdentity({ application, leading }) {
   const { t } = useTranslation();
   const { formatRelativeDay, joinParts } = useFormatters();
-  const { applicant, priority, status, createdAt } = application;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_BADGE_COLUMN_WINDOW_WIDTH;
+  const { applicant, createdAt } = application;
   return (
     <View className="flex-row items-center gap-gap">
       {leading ?? <Avatar applicant={applicant} />}
@@ -40,14 +58,9 @@ export function ApplicantIdentity({ application, leading }) {
         <Text color="muted-strong" numberOfLines={2}>
           {joinParts([applicant?.occupation, formatRelativeDay(createdAt)])}
         </Text>
+        {isNarrow && <Badges application={application} className="flex-row flex-wrap gap-1 pt-1" />}
       </View>
-      <View className="max-w-[45%] items-end gap-1">
-        {priority && <Badge tone="plus" icon="lightning-bolt" label={t('inbox.priority')} />}
-        <Badge
-          tone={status === 'sent' ? 'warning' : STATUS_APPEARANCES[status].tone}
-          label={t(`inbox.status.${status}`)}
-        />
-      </View>
+      {!isNarrow && <Badges application={application} className="max-w-[45%] items-end gap-1" />}
     </View>
   );
 }
