@@ -6,7 +6,7 @@ import { Text } from '../Text';
 import { FieldFrame } from './FieldFrame';
 import { useFormField } from './FormProvider';
 
-const UNANSWERED_TEXT = '–';
+const UNANSWERED_TEXT = '?';
 
 /** A small count. From its unanswered value, null, plus gives 1 and minus gives `minimum`. */
 export function StepperField({ name, label, minimum, maximum }) {
@@ -27,7 +27,12 @@ export function StepperField({ name, label, minimum, maximum }) {
             isDisabled={value === minimum}
             onPress={() => changeBy(-1)}
           />
-          <Text variant="label" aria-live="polite" className="min-w-8 text-center">
+          <Text
+            variant="label"
+            color={value === null ? 'muted' : 'text'}
+            aria-live="polite"
+            className="min-w-8 text-center"
+          >
             {value ?? UNANSWERED_TEXT}
           </Text>
           <IconButton

@@ -29,7 +29,14 @@ export function Paywall({ account, reason, onClose }) {
     );
   }
   if (productsQuery.error?.code === 'store_unavailable') {
-    return <PurchaseStep status="unavailable" onRetry={productsQuery.refetch} onClose={onClose} />;
+    return (
+      <PurchaseStep
+        status="unavailable"
+        reason={reason}
+        onRetry={productsQuery.refetch}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <OfferStep

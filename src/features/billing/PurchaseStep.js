@@ -18,7 +18,7 @@ const STATUS_ICONS = {
 };
 
 /** @param {{ status: 'pending' | keyof typeof STATUS_ICONS }} props */
-export function PurchaseStep({ status, error, expiresAt, onRetry, onClose }) {
+export function PurchaseStep({ status, error, expiresAt, reason, onRetry, onClose }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const isPending = status === 'pending';
@@ -40,7 +40,7 @@ export function PurchaseStep({ status, error, expiresAt, onRetry, onClose }) {
   );
 
   return (
-    <PaywallLayout onClose={onClose} footer={!isPending && actions}>
+    <PaywallLayout reason={reason} onClose={onClose} footer={!isPending && actions}>
       <View
         accessible
         role="alert"

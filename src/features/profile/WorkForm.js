@@ -6,6 +6,7 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { createChoiceSchema, createTextSchema } from '../../components/form/fieldSchemas';
 import { useFormValue } from '../../components/form/FormProvider';
 import { NumberField, TextField } from '../../components/form/TextField';
+import { CURRENCY_SYMBOLS } from '../../constants/countries';
 import { useFormatters } from '../../i18n/useFormatters';
 import { parseAmount } from '../../utils/parsers';
 import { ProfileFormLayout } from './ProfileFormLayout';
@@ -39,7 +40,7 @@ function IncomeField() {
       name="netIncomeMonthly"
       label={t('profile.work.income')}
       hint={t('profile.work.incomeHint')}
-      unit={currency}
+      unit={CURRENCY_SYMBOLS[currency]}
       formatValue={(amount) => formatMoney(amount, currency)}
     />
   );

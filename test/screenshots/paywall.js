@@ -1,0 +1,51 @@
+import { failRequests, logins, restoreRequests } from '../browser/support/index.js';
+
+async function openPaywall({ openApp, t }, email) {
+  const page = await openApp({ email });
+  await page.getByRole('tab', { name: t('tabs.Profile') }).click();
+  await page.getByRole('button', { name: t('billing.title') }).click();
+  return page;
+}
+
+export async function activePlan(context) {
+  const page = await openPaywall(context, logins.plusSeeker);
+  await page.getByText(context.t('billing.titles.active')).waitFor();
+  await context.capture(page, 'active');
+}
+
+export async function offersFilled(context) {
+  const page = await openPaywall(context, logins.seeker);
+  await page.getByText(context.t('billing.terms')).waitFor();
+  await context.capture(page, 'offers');
+}
+
+export async function purchaseStates(context) {
+  const { capture, t } = context;
+  const page = await openPaywall(context, 'buyer@bleibe.example');
+  const pressButton = (name) => page.getByRole('button', { name }).last().click();
+  const pressBuy = () => pressButton(/9[.,]99/);
+
+  async function captureText(key, name) {
+    await page.getByText(t(key)).waitFor();
+    await capture(page, name);
+  }
+
+  await pressButton(t('billing.restore'));
+  await captureText('billing.notices.nothingToRestore', 'nothing-to-restore');
+  await pressBuy();
+  await captureText('billing.titles.pending', 'pending');
+  await pressButton('Fail purchase');
+  await captureText('billing.titles.failed', 'failed');
+  await pressButton(t('common.retry'));
+  await pressBuy();
+  await pressButton('Report store unavailable');
+  await captureText('billing.titles.unavailable', 'unavailable');
+  await pressButton(t('common.retry'));
+  await failRequests(page, '/billing/purchases');
+  await pressBuy();
+  await pressButton('Complete purchase');
+  await captureText('billing.titles.unreported', 'unreported');
+  await restoreRequests(page);
+  await pressButton(t('common.retry'));
+  await captureText('billing.titles.confirmed', 'confirmed');
+}
