@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+
+// Below this width, the label would leave too little room for a long word in the row's title.
+const MIN_LABEL_WINDOW_WIDTH = 380;
 
 const ICONS = {
   done: { name: 'check-circle', color: 'success-mark' },
@@ -17,7 +20,15 @@ const ICONS = {
  */
 export function StepMark({ status }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   if (status !== 'missing') return <Icon size="large" {...ICONS[status]} />;
+  if (width / fontScale < MIN_LABEL_WINDOW_WIDTH) {
+    return (
+      <View aria-label={t('profile.add')} className="rounded-full bg-action p-1">
+        <Icon name="plus" color="surface" />
+      </View>
+    );
+  }
   return (
     <View className="rounded-control bg-action px-gap py-2.5">
       <Text weight="medium" color="surface">
