@@ -1,5 +1,8 @@
-from bleibe.applications.models import StatusChange
+from babel.dates import format_date
+
+from bleibe.applications.models import Application, ApplicationStatus, StatusChange
 from bleibe.applications.state_machine import REPLY_STATUSES
+from bleibe.applications.threads import get_active_viewing
 from bleibe.core.catalogs import load_catalog
 from bleibe.outbox.services import queue_mail
 
@@ -12,12 +15,13 @@ def queue_status_mail(change: StatusChange) -> None:
     catalog = load_catalog("applications", seeker.language)
     key_prefix = "listing_closed" if change.is_caused_by_closing else change.status
     listing = change.application.listing_snapshot
-    address = f"{listing.street}, {listing.postcode} {listing.city.name}"
 
     paragraphs = [
         catalog.format_text("greeting", name=seeker.display_name),
-        catalog.format_text(f"{key_prefix}_body", address=address),
+        catalog.format_text(f"{key_prefix}_body", address=listing.address),
     ]
+    if change.status == ApplicationStatus.INVITED:
+        paragraphs += build_viewing_paragraphs(change.application, language=seeker.language)
     if change.lister_note:
         paragraphs.append(f"{catalog.format_text('lister_note')}\n{change.lister_note}")
     paragraphs.append(catalog.format_text("footer"))
@@ -28,3 +32,13 @@ def queue_status_mail(change: StatusChange) -> None:
         ),
         body="\n\n".join(paragraphs),
     )
+
+
+def build_viewing_paragraphs(application: Application, *, language: str) -> list[str]:
+    """Return the sentence that names the upcoming viewing's time, or nothing without one."""
+    viewing = get_active_viewing(application)
+    if viewing is None or viewing.is_past:
+        return []
+    catalog = load_catalog("applications", language)
+    date = format_date(viewing.local_starts_at.date(), "full", locale=catalog.language)
+    return [catalog.format_text("viewing_time", date=date, time=f"{viewing.local_starts_at:%H:%M}")]

@@ -11,6 +11,11 @@ class Country(models.TextChoices):
 
 
 POSTCODE_LENGTHS: dict[str, int] = {Country.DE: 5, Country.AT: 4, Country.CH: 4}
+TIME_ZONES: dict[str, str] = {
+    Country.DE: "Europe/Berlin",
+    Country.AT: "Europe/Vienna",
+    Country.CH: "Europe/Zurich",
+}
 
 # "D-10437", "A 1070" and "CH-8004" are common on letterheads.
 COUNTRY_PREFIX_PATTERN = re.compile(r"^(?:DE?|AT?|CH)-?(?=\d)", re.IGNORECASE)

@@ -16,7 +16,8 @@ from django.conf import settings
 from django.core.cache import cache
 from rest_framework.serializers import CharField, ValidationError
 
-MAX_OUTPUT_TOKENS = 2048
+# Holds a description of the maximum length in a script that takes a token per two characters.
+MAX_OUTPUT_TOKENS = 3072
 SLOT_POLL_INTERVAL_SECONDS = 0.1
 # A slot outlives its holder's deadline by this margin, and then expires even if the holder crashed.
 SLOT_EXPIRY_MARGIN_SECONDS = 5

@@ -16,10 +16,11 @@ from bleibe.letters.selectors import get_letter_facts
 from bleibe.letters.standard_letter import build_standard_letter
 from bleibe.listings.models import Listing
 from bleibe.profiles.models import DocumentKind
+from dev.seed.replies import create_conversation
 
 STATUS_CHANGE_INTERVAL = timedelta(hours=9)
 LISTER_NOTES = {
-    Status.INVITED: "Gern zeige ich Ihnen die Wohnung am Samstag um 11 Uhr. Passt Ihnen das?",
+    Status.INVITED: "Gern zeige ich Ihnen die Wohnung. Passt Ihnen der Termin?",
     Status.DECLINED: "Vielen Dank für Ihr Interesse. Wir haben uns leider anders entschieden.",
     Status.ACCEPTED: "Wir würden gern an Sie vermieten. Den Vertrag besprechen wir nächste Woche.",
 }
@@ -75,6 +76,8 @@ def create_application(*, seeker: User, listing: Listing, history: History) -> N
                 lister_note=LISTER_NOTES.get(status, ""),
             )
             application.refresh_from_db()
+        if application.status == Status.INVITED:
+            create_conversation(application=application, seeker=seeker, lister=listing.owner)
 
 
 def create_sent_applications(*, seeker: User, listings: Sequence[Listing]) -> None:

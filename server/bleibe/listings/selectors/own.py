@@ -19,6 +19,7 @@ class OwnListing(ListingCard):
     allowed_actions: list[ListingAction]
     application_count: int
     new_application_count: int
+    unread_message_count: int
 
 
 class OwnListingPage(Page[OwnListing]):
@@ -32,6 +33,7 @@ def list_own_listings(*, owner: User, state: str | None, cursor: str | None) -> 
     )
     active_counts = _count_applications(page["results"], IS_ACTIVE_APPLICATION)
     new_counts = _count_applications(page["results"], IS_NEW_APPLICATION)
+    unread_counts = _count_unread_messages(page["results"], owner)
     return {
         "results": [
             OwnListing(
@@ -40,6 +42,7 @@ def list_own_listings(*, owner: User, state: str | None, cursor: str | None) -> 
                 allowed_actions=list_allowed_actions(listing=card.listing, user=owner),
                 application_count=active_counts.get(card.listing.pk, 0),
                 new_application_count=new_counts.get(card.listing.pk, 0),
+                unread_message_count=unread_counts.get(card.listing.pk, 0),
             )
             for card in build_cards(listings=page["results"], viewer=owner)
         ],
@@ -56,4 +59,12 @@ def _count_applications(listings: list[Listing], condition: Q) -> dict[int, int]
         Listing.objects.filter(pk__in=[listing.pk for listing in listings])
         .values_list("id")
         .annotate(count=Count("applications", filter=condition))
+    )
+
+
+def _count_unread_messages(listings: list[Listing], owner: User) -> dict[int, int]:
+    return dict(
+        owner.received_messages.filter(is_read=False, application__listing__in=listings)
+        .values_list("application__listing")
+        .annotate(count=Count("pk"))
     )

@@ -88,6 +88,7 @@ class OwnListingSerializer(StatefulCardSerializer):
 
     applicationCount = serializers.IntegerField(source="application_count")
     newApplicationCount = serializers.IntegerField(source="new_application_count")
+    unreadMessageCount = serializers.IntegerField(source="unread_message_count")
 
 
 class ListingSerializer(StatefulCardSerializer):

@@ -1,0 +1,25 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from bleibe.applications.tests.factories import ApplicationFactory
+
+
+@pytest.fixture(autouse=True)
+def _travel_to_january(time_machine):
+    time_machine.move_to(datetime(2027, 1, 11, 12, tzinfo=UTC))
+
+
+@pytest.fixture
+def application(db):
+    return ApplicationFactory(status="invited")
+
+
+@pytest.fixture
+def seeker_client(create_client, application):
+    return create_client(application.seeker)
+
+
+@pytest.fixture
+def lister_client(create_client, application):
+    return create_client(application.listing.owner)
