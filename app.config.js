@@ -40,9 +40,18 @@ module.exports = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: colors.brand,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // The system's event form needs neither.
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+    ],
   },
   plugins: [
+    [
+      'expo-calendar',
+      { writeOnlyAccess: true, writeOnlyCalendarPermission: false, remindersPermission: false },
+    ],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(promptsByLanguage) }],
     [

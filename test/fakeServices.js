@@ -30,6 +30,7 @@ export function createFakeServices() {
       purchase: jest.fn().mockResolvedValue({ status: 'purchased', proof: PURCHASE_PROOF }),
       restore: jest.fn().mockResolvedValue([]),
     },
+    calendar: { openEventForm: jest.fn().mockResolvedValue() },
     files: {
       takePhoto: jest.fn().mockResolvedValue({ status: 'picked', files: [createPickedFile()] }),
       pickImages: jest.fn().mockResolvedValue({ status: 'picked', files: [createPickedFile()] }),

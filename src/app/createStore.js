@@ -7,6 +7,7 @@ import { draftsReducer } from '../features/drafts/draftsSlice';
 import { languageReducer } from '../features/language/languageSlice';
 import { letterDraftsReducer } from '../features/letters/letterDraftsSlice';
 import { profileEditsReducer } from '../features/profile/profileEditsSlice';
+import { unsentMessagesReducer } from '../features/replies/unsentMessagesSlice';
 import { searchReducer } from '../features/search/searchSlice';
 import {
   dataOwnerReducer,
@@ -25,6 +26,7 @@ const userReducers = {
   search: searchReducer,
   letterDrafts: letterDraftsReducer,
   profileEdits: profileEditsReducer,
+  unsentMessages: unsentMessagesReducer,
 };
 
 /** Stored slices that belong to the device. */

@@ -58,13 +58,15 @@ export function createFormatters(languageCode, t) {
     return formatDateParts(isoText, { day: 'numeric', month: 'long', year, ...options });
   }
 
-  function formatTime(isoText) {
-    return formatDateParts(isoText, { hour: '2-digit', minute: '2-digit', hour12: false });
+  function formatTime(isoText, { timeZone } = {}) {
+    const options = { hour: '2-digit', minute: '2-digit', hour12: false, timeZone };
+    return formatDateParts(isoText, options);
   }
 
-  function formatDateTime(isoText) {
-    const date = formatDate(isoText, { weekday: 'short' });
-    return t('dates.dateAndTime', { date, time: formatTime(isoText) });
+  /** Uses the phone's time zone, unless `options` has a `timeZone`. */
+  function formatDateTime(isoText, options) {
+    const date = formatDate(isoText, { weekday: 'short', ...options });
+    return t('dates.dateAndTime', { date, time: formatTime(isoText, options) });
   }
 
   /** Returns "today", "yesterday" or "3 days ago", and the date for anything older. */

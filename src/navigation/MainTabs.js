@@ -22,12 +22,16 @@ export function MainTabs() {
       <Tab.Screen
         name="Applications"
         component={ApplicationsScreen}
-        options={{ tabBarBadge: badges?.unseenStatusChangeCount }}
+        options={{
+          tabBarBadge: badges && badges.unseenStatusChangeCount + badges.unreadSeekerMessageCount,
+        }}
       />
       <Tab.Screen
         name="MyListings"
         component={MyListingsScreen}
-        options={{ tabBarBadge: badges?.newApplicationCount }}
+        options={{
+          tabBarBadge: badges && badges.newApplicationCount + badges.unreadListerMessageCount,
+        }}
       />
       <Tab.Screen name="Profile" component={ProfileScreen} />
       {account?.isModerator && <Tab.Screen name="Review" component={ReviewScreen} />}

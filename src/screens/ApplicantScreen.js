@@ -15,6 +15,10 @@ import { ApplicantProfile } from '../features/inbox/ApplicantProfile';
 import { useMarkViewed } from '../features/inbox/inboxMutations';
 import { useReceivedApplication } from '../features/inbox/inboxQueries';
 import { ReplyFooter } from '../features/inbox/ReplyFooter';
+import { ThreadLink } from '../features/replies/ThreadLink';
+import { ViewingCard } from '../features/replies/ViewingCard';
+import { ApplicationNotices } from '../features/safety/ApplicationNotices';
+import { ContactMenu } from '../features/safety/ContactMenu';
 
 function Submission({ application }) {
   const { t } = useTranslation();
@@ -36,7 +40,10 @@ function ReceivedApplication({ query, application }) {
   return (
     <>
       <ScrollContent onRefresh={query.refetch}>
+        <ApplicationNotices application={application} />
         <ApplicantProfile application={application} />
+        <ViewingCard application={application} role="lister" />
+        <ThreadLink application={application} />
         {!application.applicant && <Notice message={t('inbox.anonymized')} />}
         {application.status === 'withdrawn' && <Notice message={t('inbox.withdrawn')} />}
         <FullApplication query={query}>
@@ -54,7 +61,10 @@ export function ApplicantScreen({ route }) {
   const query = useReceivedApplication(route.params.applicationId);
   return (
     <Screen>
-      <ScreenHeader title={t('inbox.applicantTitle')} />
+      <ScreenHeader
+        title={t('inbox.applicantTitle')}
+        actions={<ContactMenu application={query.data} />}
+      />
       <QueryView query={query}>
         {(application) => <ReceivedApplication query={query} application={application} />}
       </QueryView>

@@ -13,6 +13,11 @@ import { LetterSection } from '../features/applications/LetterSection';
 import { SharedDocuments } from '../features/applications/SharedDocuments';
 import { ShareDocumentsButton } from '../features/applications/ShareDocumentsButton';
 import { StatusTimeline } from '../features/applications/StatusTimeline';
+import { ThreadLink } from '../features/replies/ThreadLink';
+import { ViewingCard } from '../features/replies/ViewingCard';
+import { ApplicationNotices } from '../features/safety/ApplicationNotices';
+import { ContactMenu } from '../features/safety/ContactMenu';
+import { MessageWarning } from '../features/safety/MessageWarning';
 
 function ApplicationDetail({ query, application }) {
   const { t } = useTranslation();
@@ -20,7 +25,11 @@ function ApplicationDetail({ query, application }) {
   return (
     <>
       <ScrollContent hasFooter onRefresh={query.refetch}>
+        <ApplicationNotices application={application} />
+        <MessageWarning warnings={application.noteWarnings} />
         <AppliedListing application={application} />
+        <ViewingCard application={application} role="seeker" />
+        <ThreadLink application={application} />
         <StatusTimeline application={application} role="seeker" />
         <FullApplication query={query}>
           <SharedDocuments application={application}>
@@ -41,7 +50,10 @@ export function ApplicationDetailScreen({ route }) {
   const query = useApplication(route.params.applicationId);
   return (
     <Screen>
-      <ScreenHeader title={t('applications.detailTitle')} />
+      <ScreenHeader
+        title={t('applications.detailTitle')}
+        actions={<ContactMenu application={query.data} />}
+      />
       <QueryView query={query}>
         {(application) => <ApplicationDetail query={query} application={application} />}
       </QueryView>

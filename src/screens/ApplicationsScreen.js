@@ -7,13 +7,13 @@ import { PagedList } from '../components/layout/PagedList';
 import { Screen } from '../components/layout/Screen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { StatusTabs } from '../components/StatusTabs';
-import { ApplicationCard } from '../features/applications/ApplicationCard';
+import { ApplicationCardWithReplies } from '../features/replies/ApplicationCardWithReplies';
 import { ALL_STATUSES, useApplications } from '../features/applications/applicationQueries';
 import { EmptyFilterState } from '../features/applications/EmptyFilterState';
 
 const STATUS_GROUPS = [ALL_STATUSES, 'waiting', 'invited', 'decided'];
 
-const renderCard = (application) => <ApplicationCard application={application} />;
+const renderCard = (application) => <ApplicationCardWithReplies application={application} />;
 
 export function ApplicationsScreen({ navigation }) {
   const { t } = useTranslation();

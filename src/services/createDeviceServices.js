@@ -1,3 +1,4 @@
+import { calendar } from './calendar';
 import { DatePicker } from './DatePicker';
 import { deviceFiles } from './files/deviceFiles';
 import { ImageViewer } from './ImageViewer';
@@ -12,6 +13,7 @@ export function createDeviceServices({ apiUrl }) {
     apiUrl,
     secureStore,
     billing: unavailableBilling,
+    calendar,
     files: deviceFiles,
     DatePicker,
     ImageViewer,

@@ -1,6 +1,7 @@
 import { location } from '../../../src/services/location';
 import { fakeBilling } from '../../billing/fakeBilling';
 import { browserFiles } from './browserFiles';
+import { calendar } from './calendar';
 import { DatePicker } from './DatePicker';
 import { ImageViewer } from './ImageViewer';
 import { MapView } from './MapView';
@@ -17,6 +18,7 @@ export function createPreviewServices({ apiUrl }) {
     apiUrl,
     secureStore,
     billing: fakeBilling,
+    calendar,
     files: browserFiles,
     DatePicker,
     ImageViewer,

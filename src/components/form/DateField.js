@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
@@ -14,14 +15,37 @@ import { Text } from '../Text';
 import { FieldFrame } from './FieldFrame';
 import { useFormField } from './FormProvider';
 
-/** Its value is `YYYY-MM-DD` or null. */
-export function DateField({ name, label, hint, minimumDate, isClearable = false }) {
+// The time picker needs a whole date. Clocks change on no first of January.
+const TIME_PICKER_DAY = '2000-01-01';
+
+const MODES = {
+  date: {
+    icon: 'calendar-outline',
+    emptyKey: 'form.chooseDate',
+    clearKey: 'form.clearDate',
+    toValue: toIsoDate,
+    toDate: (value, minimumDate) => (value ? parseISO(value) : (minimumDate ?? new Date())),
+    formatValue: (value, { formatDate }) => formatDate(value, { year: 'numeric' }),
+  },
+  time: {
+    icon: 'clock-outline',
+    emptyKey: 'form.chooseTime',
+    clearKey: 'form.clearTime',
+    toValue: (date) => lightFormat(date, 'HH:mm'),
+    toDate: (value) => parseISO(`${TIME_PICKER_DAY}T${value ?? '12:00'}`),
+    formatValue: (value) => value,
+  },
+};
+
+/** Its value is null, `YYYY-MM-DD` or, in the `time` mode, `HH:mm`. */
+export function DateField({ name, label, hint, mode = 'date', minimumDate, isClearable = false }) {
   const { t, i18n } = useTranslation();
   const { DatePicker } = useServices();
-  const { formatDate } = useFormatters();
+  const formatters = useFormatters();
+  const { icon, emptyKey, clearKey, toValue, toDate, formatValue } = MODES[mode];
   const { value, errorMessage, handleChange, handleBlur } = useFormField(name);
   const picker = useDisclosure();
-  const valueText = value ? formatDate(value, { year: 'numeric' }) : t('form.chooseDate');
+  const valueText = value ? formatValue(value, formatters) : t(emptyKey);
 
   function openPicker() {
     Keyboard.dismiss();
@@ -30,7 +54,7 @@ export function DateField({ name, label, hint, minimumDate, isClearable = false 
 
   function confirmDate(date) {
     picker.close();
-    handleChange(toIsoDate(date));
+    handleChange(toValue(date));
     handleBlur();
   }
 
@@ -54,22 +78,22 @@ export function DateField({ name, label, hint, minimumDate, isClearable = false 
           >
             {valueText}
           </Text>
-          <Icon name="calendar-outline" color="muted" />
+          <Icon name={icon} color="muted" />
         </Pressable>
         {isClearable && value && (
           <IconButton
             icon="close"
             color="muted"
-            label={t('form.clearDate')}
+            label={t(clearKey)}
             onPress={() => handleChange(null)}
             className="-me-3"
           />
         )}
       </View>
       <DatePicker
-        mode="date"
+        mode={mode}
         isVisible={picker.isVisible}
-        value={value ? parseISO(value) : (minimumDate ?? new Date())}
+        value={toDate(value, minimumDate)}
         minimumDate={minimumDate}
         locale={getLanguage(i18n.language).locale}
         confirmLabel={t('common.done')}

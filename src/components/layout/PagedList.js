@@ -13,7 +13,7 @@ import { RowsSkeleton } from '../feedback/Skeleton';
 
 const getItemId = (item) => item.id;
 
-function NextPageStatus({ query }) {
+export function NextPageStatus({ query }) {
   if (query.isFetchingNextPage) return <ActivityIndicator color={colors.brand} className="p-4" />;
   if (!query.isFetchNextPageError) return null;
   return <ErrorNotice error={query.error} onRetry={query.fetchNextPage} className="m-gutter" />;

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/Badge';
@@ -9,7 +8,8 @@ import { StatusBadge } from './StatusBadge';
 
 const NOTE_LINE_COUNT = 2;
 
-export const ApplicationCard = memo(function ApplicationCard({ application }) {
+/** `footer` takes the place of the lister's note. */
+export function ApplicationCard({ application, footer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, listing, listerNote, hasUnseenStatusChange } = application;
@@ -25,8 +25,11 @@ export const ApplicationCard = memo(function ApplicationCard({ application }) {
         </>
       }
       footer={
-        listerNote && <ListerNote note={listerNote} role="seeker" numberOfLines={NOTE_LINE_COUNT} />
+        footer ||
+        (listerNote && (
+          <ListerNote note={listerNote} role="seeker" numberOfLines={NOTE_LINE_COUNT} />
+        ))
       }
     />
   );
-});
+}

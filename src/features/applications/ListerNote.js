@@ -3,9 +3,10 @@ import { View } from 'react-native';
 
 import { GermanText } from '../../components/GermanText';
 import { Text } from '../../components/Text';
+import { Translation } from '../translations/Translation';
 
-/** @param {{ role: 'seeker' | 'lister' }} props `role` is the reader's side. */
-export function ListerNote({ note, role, numberOfLines }) {
+/** `role` is the reader's side. A seeker can translate a note that has its translation `source`. */
+export function ListerNote({ note, role, source, numberOfLines }) {
   const { t } = useTranslation();
   return (
     <View className="gap-0.5 rounded-control border border-brand-soft bg-brand-tint px-gap py-2.5">
@@ -13,6 +14,9 @@ export function ListerNote({ note, role, numberOfLines }) {
         {t(`applications.noteTitle.${role}`)}
       </Text>
       <GermanText numberOfLines={numberOfLines}>{note}</GermanText>
+      {source && role === 'seeker' && (
+        <Translation sourceKind="lister_note" {...source} text={note} />
+      )}
     </View>
   );
 }

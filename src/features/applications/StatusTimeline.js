@@ -19,7 +19,7 @@ function getKnownEntries({ timeline, status, listerNote, createdAt, updatedAt })
   return [firstEntry, { status, listerNote, createdAt: updatedAt }];
 }
 
-function TimelineEntry({ entry, role, isLatest }) {
+function TimelineEntry({ entry, role, noteSource, isLatest }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { icon, tone } = STATUS_APPEARANCES[entry.status];
@@ -40,7 +40,7 @@ function TimelineEntry({ entry, role, isLatest }) {
           </Text>
         </View>
         {entry.isCausedByClosing && <Text color="muted">{t('applications.listingClosed')}</Text>}
-        {entry.listerNote && <ListerNote note={entry.listerNote} role={role} />}
+        {entry.listerNote && <ListerNote note={entry.listerNote} role={role} source={noteSource} />}
       </View>
     </View>
   );
@@ -57,6 +57,7 @@ export function StatusTimeline({ application, role }) {
             key={entry.status}
             entry={entry}
             role={role}
+            noteSource={{ sourceId: application.id, timelineIndex: application.timeline && index }}
             isLatest={index === entries.length - 1}
           />
         ))}

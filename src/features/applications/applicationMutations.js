@@ -25,24 +25,38 @@ export function invalidateStatusQueries(queryClient) {
   });
 }
 
-/** Takes `{ status, listerNote }` or `{ sharedDocIds }`. The caller shows a failure. */
-export function useUpdateApplication({ applicationId, listQueryKey = APPLICATIONS_QUERY_KEY }) {
-  const api = useApi();
+/** A mutation whose `mutationFn` resolves to the changed application. */
+export function useApplicationMutation({
+  applicationId,
+  listQueryKey = APPLICATIONS_QUERY_KEY,
+  mutationFn,
+  hasInlineError = true,
+}) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (data) =>
-      api.patch(`/applications/${applicationId}`, { data, schema: UpdateApplicationResponse }),
+    mutationFn,
     // A reply must not overtake the request that marks the application as viewed.
     scope: { id: `application:${applicationId}` },
-    meta: { hasInlineError: true },
+    meta: { hasInlineError },
     onSuccess: (application) => {
-      const { status, statusGroup, allowedActions, updatedAt } = application;
-      const changes = { status, statusGroup, allowedActions, updatedAt };
+      const { status, statusGroup, allowedActions, updatedAt, viewing, hasThread } = application;
+      const changes = { status, statusGroup, allowedActions, updatedAt, viewing, hasThread };
       queryClient.setQueryData(getApplicationQueryKey(applicationId), application);
       updateCachedRows(queryClient, { listQueryKey, applicationIds: [applicationId], changes });
     },
     // A refusal usually means that the other party has changed the status.
     onSettled: () => invalidateStatusQueries(queryClient),
+  });
+}
+
+/** Takes `{ status, listerNote }` or `{ sharedDocIds }`. The caller shows a failure. */
+export function useUpdateApplication({ applicationId, listQueryKey }) {
+  const api = useApi();
+  return useApplicationMutation({
+    applicationId,
+    listQueryKey,
+    mutationFn: (data) =>
+      api.patch(`/applications/${applicationId}`, { data, schema: UpdateApplicationResponse }),
   });
 }
 

@@ -5,6 +5,8 @@ import { Pressable, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { UnreadBadge } from '../replies/UnreadBadge';
+import { ViewingStrip } from '../replies/ViewingStrip';
 import { ApplicantFigures } from './ApplicantFigures';
 import { ApplicantIdentity } from './ApplicantIdentity';
 import { canDecline } from './useSelection';
@@ -29,7 +31,7 @@ export const ApplicantCard = memo(function ApplicantCard({
   onToggle,
 }) {
   const navigation = useNavigation();
-  const { id, status, applicant, sharedDocumentCount } = application;
+  const { id, status, applicant, sharedDocumentCount, viewing, unreadMessageCount } = application;
   const isSelectable = canDecline(application);
   const toggleRow = () => onToggle(id);
   const pressProps = isSelecting
@@ -52,6 +54,8 @@ export const ApplicantCard = memo(function ApplicantCard({
         {applicant && (
           <ApplicantFigures applicant={applicant} documentCount={sharedDocumentCount} />
         )}
+        {viewing && <ViewingStrip application={application} role="lister" />}
+        <UnreadBadge count={unreadMessageCount} />
       </Pressable>
     </Card>
   );

@@ -8,7 +8,9 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useListing } from '../listings/listingQueries';
 import { CloseListingDialog } from '../ownListings/CloseListingDialog';
+import { useProposeViewing } from '../replies/viewingMutations';
 import { useUpdateReceivedApplication } from './inboxMutations';
+import { INBOX_QUERY_KEY } from './inboxQueries';
 import { ReplySheet } from './ReplySheet';
 
 const STATUS_BY_ACTION = { decline: 'declined', accept: 'accepted', invite: 'invited' };
@@ -38,6 +40,7 @@ export function ReplyFooter({ application: { id, listingId, status, applicant, a
   const isOnline = useIsOnline();
   const { data: listing } = useListing(listingId);
   const update = useUpdateReceivedApplication(id);
+  const proposal = useProposeViewing({ applicationId: id, listQueryKey: INBOX_QUERY_KEY });
   const sheet = useDisclosure();
   const closeDialog = useDisclosure();
   const [replyStatus, setReplyStatus] = useState('invited');
@@ -51,8 +54,9 @@ export function ReplyFooter({ application: { id, listingId, status, applicant, a
     sheet.open();
   }
 
-  async function sendReply({ listerNote }) {
-    await update.mutateAsync({ status: replyStatus, listerNote });
+  async function sendReply({ listerNote, date, time }) {
+    if (date) await proposal.mutateAsync({ date, time, listerNote });
+    else await update.mutateAsync({ status: replyStatus, listerNote });
     sheet.close();
     showToast({ message: t('inbox.reply.sent') });
   }

@@ -11,10 +11,20 @@ import { Sheet, SheetBody } from '../../components/modal/Sheet';
 import { Text } from '../../components/Text';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { useDraft } from '../drafts/useDraft';
+import {
+  createViewingTimeShape,
+  EMPTY_VIEWING_TIME,
+  requireDateWithTime,
+  ViewingTimeFields,
+} from '../replies/ViewingTimeFields';
 
 const replySchema = z.object({
   listerNote: createTextSchema(UpdateApplicationBody.shape.listerNote),
 });
+
+const invitationSchema = z
+  .object({ ...createViewingTimeShape({ isRequired: false }), ...replySchema.shape })
+  .superRefine(requireDateWithTime);
 
 function ReplyForm({ status, draftKey, onSend }) {
   const { t } = useTranslation();
@@ -27,8 +37,8 @@ function ReplyForm({ status, draftKey, onSend }) {
   }
 
   const form = useSchemaForm({
-    schema: replySchema,
-    defaultValues: initialDraft ?? { listerNote: '' },
+    schema: status === 'invited' ? invitationSchema : replySchema,
+    defaultValues: initialDraft ?? { ...EMPTY_VIEWING_TIME, listerNote: '' },
     onChange: saveDraft,
     onSubmit: sendReply,
   });
@@ -46,6 +56,7 @@ function ReplyForm({ status, draftKey, onSend }) {
     <FormProvider form={form}>
       <SheetBody footer={footer}>
         <Text color="muted-strong">{t(`inbox.reply.${status}.message`)}</Text>
+        {status === 'invited' && <ViewingTimeFields />}
         <TextField multiline name="listerNote" label={t('inbox.reply.note')} />
       </SheetBody>
     </FormProvider>
@@ -58,6 +69,7 @@ function ReplyForm({ status, draftKey, onSend }) {
  * @param {object} props
  * @param {'invited' | 'declined' | 'accepted'} props.status
  * @param {(values: { listerNote: string | null }) => Promise<void>} props.onSend Closes the sheet.
+ *   An invitation's values also hold the viewing's `date` and `time`, or null.
  */
 export function ReplySheet({ status, recipients, draftKey, onSend, ...sheetProps }) {
   const { t } = useTranslation();

@@ -3,13 +3,11 @@ import { useDispatch } from 'react-redux';
 
 import { useApi } from '../../api/ApiContext';
 import { CreateLetterResponse } from '../../api/generated/schemas';
+import { MODEL_TIMEOUT_MS } from '../../api/queryOptions';
 import { ACCOUNT_QUERY_KEY } from '../account/accountQueries';
 import { useFlushProfileEdits } from '../profile/profileMutations';
 import { createLetter } from './letter';
 import { letterGenerated } from './letterDraftsSlice';
-
-// The server gives up after 60 seconds, and its refusal must arrive first.
-const GENERATION_TIMEOUT_MS = 75_000;
 
 const getGenerationKey = (listingId) => ['letterGeneration', listingId];
 
@@ -27,7 +25,7 @@ export function useGenerateLetter(listingId) {
       return api.post('/letters', {
         data: { listingId, seekerNote: note.trim() || null },
         schema: CreateLetterResponse,
-        timeout: GENERATION_TIMEOUT_MS,
+        timeout: MODEL_TIMEOUT_MS,
       });
     },
     onMutate: getAccount,

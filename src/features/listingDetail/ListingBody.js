@@ -7,6 +7,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { ApproximateAreaMap } from '../map/ApproximateAreaMap';
 import { OfferChecks } from '../priceCheck/OfferChecks';
+import { Translation } from '../translations/Translation';
 import { FactTiles } from './FactTiles';
 import { ListingHeading } from './ListingHeading';
 import { RentTable } from './RentTable';
@@ -35,6 +36,7 @@ export function ListingDetails({ listing, onUnlockInsights, children }) {
           <Section title={t('listingDetail.description')}>
             <GermanText color="muted-strong">{description}</GermanText>
           </Section>
+          <Translation sourceKind="listing_description" sourceId={listing.id} text={description} />
         </Card>
       )}
       {lat !== null && (

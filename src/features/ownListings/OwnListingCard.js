@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ListingSummaryRow } from '../listings/ListingSummaryRow';
 import { useListingTexts } from '../listings/useListingTexts';
+import { UnreadBadge } from '../replies/UnreadBadge';
 import { useHasUnsavedInput } from './listingDrafts';
 import { STATE_APPEARANCES } from './listingStates';
 import { RejectReason } from './RejectReason';
@@ -24,6 +25,7 @@ function StateBadges({ listing }) {
         {...STATE_APPEARANCES[listing.state]}
         label={t(`ownListings.states.${listing.state}`)}
       />
+      <UnreadBadge count={listing.unreadMessageCount} />
       {hasUnsavedInput && listing.allowedActions.includes('edit') && (
         <Badge tone="info" label={t('ownListings.unsavedChanges')} />
       )}

@@ -7,7 +7,7 @@ const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 // Expo's pickers and its image manipulator keep their copies of a user's files in these.
 const UPLOAD_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
-const ANDROID_VIEWABLE_MIME_TYPES = ['application/pdf', 'image/jpeg', 'text/calendar'];
+const ANDROID_VIEWABLE_MIME_TYPES = ['application/pdf', 'image/jpeg'];
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 /**
