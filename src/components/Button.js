@@ -55,6 +55,7 @@ export function Button({
         VARIANTS[variant].className,
         SIZES[size].className,
         isPill ? 'rounded-full' : 'rounded-control',
+        detail && 'flex-wrap content-center gap-y-0',
         isDisabled && 'opacity-40',
         className,
       )}

@@ -103,6 +103,15 @@ describe('places', () => {
     expect(await screen.findByText('A German postcode has 5 digits.')).toBeOnTheScreen();
   });
 
+  test('marks the missing name and postcode together', async () => {
+    await openPlaces();
+    await pressButton('Add a commute place');
+
+    await pressButton('Save');
+
+    expect(await screen.findAllByText('Please fill this in.')).toHaveLength(2);
+  });
+
   test('asks for the missing pin', async () => {
     await openPlaces();
     await startNewPlace();

@@ -23,6 +23,7 @@ describe('listing', () => {
     api.replaceHandler('getListing', () => new Promise(() => {}));
 
     await pressButton(/2-room flat/);
+    await screen.findByRole('button', { name: 'Apply', disabled: false });
 
     expect(screen.getByRole('heading', { name: '2-room flat in Neukölln' })).toBeOnTheScreen();
     expect(screen.getByText('€880')).toBeOnTheScreen();
@@ -111,6 +112,7 @@ describe('bar', () => {
     await openListing({ state: { listings: [createOwnListing({ id: '1' })] } });
 
     await pressButton('Manage your listing');
+    await screen.findByRole('button', { name: 'Edit' });
 
     expect(await screen.findByRole('tab', { name: 'My Listings' })).toBeSelected();
   });

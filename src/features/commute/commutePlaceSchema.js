@@ -12,6 +12,11 @@ function getLocationError({ locationType, country, postcode, point }) {
   return code ? { name: 'postcode', code } : null;
 }
 
+function checkLocation(values, context) {
+  const error = getLocationError(values);
+  if (error) context.addIssue({ code: 'custom', path: [error.name], params: { code: error.code } });
+}
+
 export const commutePlaceSchema = z
   .object({
     label: createTextSchema(apiShape.label, { isRequired: true }),
@@ -21,11 +26,8 @@ export const commutePlaceSchema = z
     postcode: z.string(),
     point: z.object({ lat: z.number(), lng: z.number() }).nullable(),
   })
-  .superRefine((values, context) => {
-    const error = getLocationError(values);
-    if (error)
-      context.addIssue({ code: 'custom', path: [error.name], params: { code: error.code } });
-  });
+  // By default an invalid label would hide the location's error until the next attempt.
+  .superRefine(checkLocation, { when: () => true });
 
 /** `place` is undefined for a new place. */
 export function createFormValues(place) {
