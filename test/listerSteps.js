@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createAccount } from './fixtures/account';
 import { createOwnListing } from './fixtures/ownListings';
+import { signIn, signOut } from './profileSteps';
 import { renderApp } from './renderApp';
 
 export async function pressButton(name) {
@@ -20,7 +21,7 @@ export async function chooseOption(name) {
 
 export async function pickPhotos() {
   await pressButton('Add photos');
-  await pressButton('Choose from photos');
+  await pressButton(/Choose from photos/);
 }
 
 /** Fills in every required field of a 58 m² flat in Neukölln. */
@@ -52,6 +53,13 @@ export async function renderListingForm(overrides, state) {
   });
   await screen.findByLabelText('Postcode');
   return app;
+}
+
+/** Signs in as another user, for whom the fake API holds `state`. */
+export async function switchUser(api, state) {
+  await signOut();
+  Object.assign(api.state, state);
+  await signIn();
 }
 
 export async function renderReviewQueue(listings) {

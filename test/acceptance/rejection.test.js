@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { createAccount } from '../fixtures/account';
 import { createOwnListing, createPendingListing } from '../fixtures/ownListings';
-import { pressButton, renderReviewQueue, typeInto } from '../listerSteps';
-import { renderApp } from '../renderApp';
+import { pressButton, renderReviewQueue, switchUser, typeInto } from '../listerSteps';
+import { navigateTo } from '../renderApp';
 
 test('acceptance check 8: a rejection needs a reason, which the owner then sees', async () => {
   const { api } = await renderReviewQueue([createPendingListing()]);
@@ -19,9 +20,11 @@ test('acceptance check 8: a rejection needs a reason, which the owner then sees'
   await screen.findByText('No listing is waiting for review.');
 
   const { state, rejectReason } = api.state.listings[0];
-  await screen.unmount();
-  const listings = [createOwnListing({ state, rejectReason })];
-  await renderApp({ route: 'MyListings', state: { listings } });
+  await switchUser(api, {
+    account: createAccount({ id: '2' }),
+    listings: [createOwnListing({ state, rejectReason })],
+  });
+  await navigateTo('MyListings');
 
   expect(await screen.findByText('Rejected')).toBeOnTheScreen();
   expect(screen.getByText('The photos show another flat.')).toBeOnTheScreen();

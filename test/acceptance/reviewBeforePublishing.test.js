@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createAccount } from '../fixtures/account';
 import { createPendingListing } from '../fixtures/ownListings';
-import {
-  fillListingForm,
-  pressButton,
-  renderNewListingForm,
-  renderReviewQueue,
-} from '../listerSteps';
+import { fillListingForm, pressButton, renderNewListingForm, switchUser } from '../listerSteps';
 import { navigateTo } from '../renderApp';
 
 test('acceptance check 7: a submitted listing appears in Search only after its approval', async () => {
@@ -18,8 +14,11 @@ test('acceptance check 7: a submitted listing appears in Search only after its a
   expect(await screen.findByText(/No listings match/)).toBeOnTheScreen();
 
   const { id, street, coldRent, state } = api.state.listings[0];
-  await screen.unmount();
-  await renderReviewQueue([createPendingListing({ id, street, coldRent, state })]);
+  await switchUser(api, {
+    account: createAccount({ id: '2', isModerator: true }),
+    listings: [createPendingListing({ id, street, coldRent, state })],
+  });
+  await navigateTo('Review');
   await pressButton(/2-room flat/);
   await pressButton('Approve');
   await screen.findByText('No listing is waiting for review.');

@@ -42,7 +42,7 @@ export async function invalid({ openApp, capture, t }) {
   const page = await openForm({ openApp, t });
   await page.getByRole('radio', { name: t('countries.AT') }).click();
   await page.getByLabel(t('listingForm.postcode')).fill('1140');
-  await page.getByRole('textbox', { name: t('listingForm.rooms') }).fill('588');
+  await page.getByRole('textbox', { name: t('listingDetail.rooms') }).fill('588');
   await page.getByText(t('listingForm.severalPlaces')).waitFor();
   await clickButton(page, t('ownListings.submit'));
   await capture(page, 'errors', { height: 1500 });

@@ -21,10 +21,10 @@ export function DetailsSection() {
   const availableFrom = useFormValue('availableFrom');
   return (
     <Section title={t('listingForm.details')}>
-      <DateField name="availableFrom" label={t('listingForm.availableFrom')} />
+      <DateField name="availableFrom" label={t('listingDetail.availableFrom')} />
       <DateField
         name="availableUntil"
-        label={t('listingForm.availableUntil')}
+        label={t('listingDetail.availableUntil')}
         hint={isSublet ? undefined : t('listingForm.availableUntilHint')}
         minimumDate={getEarliestEndDate(availableFrom)}
         isClearable={!isSublet}

@@ -51,7 +51,7 @@ export function RentSection() {
       <View className="flex-row gap-gap">
         <NumberField
           name="areaM2"
-          label={t('listingForm.area')}
+          label={t('listingDetail.area')}
           hint={isRoom ? t('listingForm.roomAreaHint') : undefined}
           unit={t('units.area', { value: '' }).trim()}
           formatValue={formatArea}
@@ -59,24 +59,24 @@ export function RentSection() {
         />
         <NumberField
           name="rooms"
-          label={t('listingForm.rooms')}
+          label={t('listingDetail.rooms')}
           formatValue={formatNumber}
           className="flex-1"
         />
       </View>
       <NumberField
         name="coldRent"
-        label={t('glossary.Kaltmiete.meaning')}
+        label={t('listingDetail.coldRent')}
         hint={t('listingForm.coldRentHint')}
         {...moneyProps}
       />
       <NumberField
         name="utilities"
-        label={t('glossary.Nebenkosten.meaning')}
+        label={t('listingDetail.utilities')}
         hint={t('listingForm.utilitiesHint')}
         {...moneyProps}
       />
-      <NumberField name="deposit" label={t('glossary.Kaution.meaning')} {...moneyProps} />
+      <NumberField name="deposit" label={t('listingDetail.deposit')} {...moneyProps} />
       <DepositShortcut />
     </Section>
   );

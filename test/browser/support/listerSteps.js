@@ -23,12 +23,12 @@ export async function fillListingForm(page, t, { coldRent = '880' } = {}) {
     page.getByRole('textbox', { name: t(key), exact: true }).fill(text);
   await fillField('listingForm.postcode', '10437');
   await fillField('listingForm.street', 'Gaudystraße 12');
-  await fillField('listingForm.area', '58');
-  await fillField('listingForm.rooms', '2');
-  await fillField('glossary.Kaltmiete.meaning', coldRent);
-  await fillField('glossary.Nebenkosten.meaning', '210');
+  await fillField('listingDetail.area', '58');
+  await fillField('listingDetail.rooms', '2');
+  await fillField('listingDetail.coldRent', coldRent);
+  await fillField('listingDetail.utilities', '210');
   await clickButton(page, t('listingForm.threeColdRents'));
-  await clickButton(page, t('listingForm.availableFrom'));
+  await clickButton(page, t('listingDetail.availableFrom'));
   await clickButton(page, t('common.done'));
   await page.getByRole('radio', { name: t('common.yes'), exact: true }).click();
 }
