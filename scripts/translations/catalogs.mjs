@@ -47,7 +47,7 @@ function canOmitCount(key, language) {
 function formatPlaceholders(text, isCountIgnored) {
   const names = new Set(text.match(PLACEHOLDER));
   return [...names]
-    .filter((name) => !(isCountIgnored && /\{count\}/.test(name)))
+    .filter((name) => !(isCountIgnored && /\{count(Text)?\}/.test(name)))
     .sort()
     .join(' ');
 }

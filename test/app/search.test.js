@@ -36,6 +36,14 @@ describe('results', () => {
     );
   });
 
+  test('opens a listing from its card', async () => {
+    await renderSearch();
+
+    await pressButton(/Moabit/);
+
+    expect(await screen.findAllByText('2-room flat in Moabit')).not.toHaveLength(0);
+  });
+
   test('marks a capped count with a plus', async () => {
     const api = createFakeApi();
     api.replaceHandler('listListings', (request, listListings) => ({
@@ -190,6 +198,20 @@ describe('filters', () => {
     await pressButton('Reset');
 
     expect(await screen.findByRole('button', { name: 'Show 1 home' })).toBeOnTheScreen();
+  });
+
+  test('ignores a move-in date that has passed', async () => {
+    const { api } = await renderSearch();
+    await pressButton('Move-in');
+    await pressButton('Move in by');
+    await fireEvent.changeText(screen.getByTestId('date-picker'), '2020-04-01');
+    await pressButton(/^Show/);
+
+    await fireEvent.press(await screen.findByRole('checkbox', { name: 'Registration' }));
+
+    await screen.findByText('1 home');
+    const queries = api.getRequests('listListings').map(({ query }) => query);
+    expect(queries.find((query) => query.registration)).not.toHaveProperty('availableFrom');
   });
 
   test('remembers the filters after a restart', async () => {

@@ -46,7 +46,7 @@ export async function mapFilled({ openApp, capture, t }) {
   await capture(page, 'city');
   await page.getByTestId('map').getByRole('button').nth(5).dispatchEvent('click');
   await getPriceMarkers(page).first().dispatchEvent('click');
-  await capture(page, 'preview');
+  await capture(page, 'selected');
 }
 
 export async function nearMe({ openApp, capture, t }) {
@@ -67,6 +67,11 @@ export async function nearMe({ openApp, capture, t }) {
     .first()
     .dispatchEvent('click');
   await capture(page, 'shared-point');
+  await getPriceMarkers(page)
+    .and(page.getByLabel(/^[^·]*·[^·]*$/))
+    .first()
+    .dispatchEvent('click');
+  await capture(page, 'preview');
 }
 
 export async function sheets({ openApp, capture, t }) {

@@ -15,7 +15,7 @@ export function useListingTexts() {
   /** "2-room flat" */
   function formatHomeType({ type, rooms }) {
     if (type !== 'flat' || !rooms) return t(`homeTypes.${type}`);
-    return t('listings.flatWithRooms', { count: rooms, rooms: formatNumber(rooms) });
+    return t('listings.flatWithRooms', { count: rooms, countText: formatNumber(rooms) });
   }
 
   /** "2-room flat · 58 m²" */

@@ -8,14 +8,13 @@ import { FieldFrame } from '../../components/form/FieldFrame';
 import { useFormField, useFormValue } from '../../components/form/FormProvider';
 import { SwitchField } from '../../components/form/SwitchField';
 import { NumberField } from '../../components/form/TextField';
+import { COUNTRIES, CURRENCY_SYMBOLS, getCurrency } from '../../constants/countries';
 import { useFormatters } from '../../i18n/useFormatters';
 import { HOME_TYPE_ICONS, HOME_TYPES } from '../listings/homeTypes';
-import { getRentCurrency } from './searchParams';
 
-const COUNTRY_OPTIONS = [null, 'DE', 'AT', 'CH'];
+const COUNTRY_OPTIONS = [null, ...COUNTRIES];
 const RADIUS_OPTIONS_KM = [2, 5, 10, 25, 50];
 const MIN_ROOM_OPTIONS = [1, 2, 3, 4];
-const CURRENCY_SYMBOLS = { EUR: '€', CHF: 'CHF' };
 
 // Chips wrap; four country names do not fit one segmented row in every language.
 function CountryField() {
@@ -79,7 +78,7 @@ function TypesField() {
 function RentField({ className }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const currency = getRentCurrency(useFormValue('country'));
+  const currency = getCurrency(useFormValue('country'));
   return (
     <NumberField
       name="maxWarmRent"

@@ -45,7 +45,7 @@ function ListingGroup({ marker, filterParams, onOpenListing, onClose }) {
     <View className="h-96 shrink overflow-hidden rounded-t-sheet border-t border-border bg-surface">
       <View className="flex-row items-center border-b border-border pe-1 ps-gutter">
         <Text role="heading" variant="label" className="flex-1">
-          {t('search.homeCount', { count: marker.count, total: marker.count })}
+          {t('search.homeCount', { count: marker.count, countText: marker.count })}
         </Text>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>

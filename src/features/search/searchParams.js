@@ -22,11 +22,6 @@ export function getDefaultFilters(names) {
   return Object.fromEntries(names.map((name) => [name, DEFAULT_FILTERS[name]]));
 }
 
-/** `maxWarmRent` is compared with each listing's rent in that listing's own currency. */
-export function getRentCurrency(country) {
-  return country === 'CH' ? 'CHF' : 'EUR';
-}
-
 /** Returns the query parameters that list and map share. `origin` replaces city and country. */
 export function buildFilterParams({ filters, origin }) {
   const { country, city, radiusKm, types, registration, ...limits } = filters;

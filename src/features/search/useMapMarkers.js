@@ -11,7 +11,8 @@ export function getPointKey({ lat, lng }) {
 export function useMapMarkers({ content, selectedPointKey, onPressMarker, onPressCluster }) {
   const { t } = useTranslation();
   const { formatMoney, formatNumber, joinParts } = useFormatters();
-  const formatHomeCount = (count) => t('search.homeCount', { count, total: formatNumber(count) });
+  const formatHomeCount = (count) =>
+    t('search.homeCount', { count, countText: formatNumber(count) });
 
   function convertMarker(marker) {
     const { count, verdict } = marker;
