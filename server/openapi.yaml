@@ -5324,6 +5324,7 @@ components:
           type: string
           format: date
           nullable: true
+          description: Null once it has passed.
         registration:
           type: boolean
         isMailEnabled:

@@ -222,7 +222,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
 
 # Jobs. Without a broker, the web process runs the schedule (config/scheduler.py).
 
-CELERY_BROKER_URL = REDIS_URL or "memory://"
+CELERY_BROKER_URL = REDIS_URL or "memory://localhost/"
 CELERY_TASK_ALWAYS_EAGER = not REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_RESULT_EXPIRES = None

@@ -3,6 +3,8 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import timedelta
+from functools import cache
+from typing import Any
 
 from babel.numbers import format_currency, format_decimal
 from django.db import transaction
@@ -11,7 +13,8 @@ from django.utils import timezone
 from bleibe.accounts.models import User
 from bleibe.alerts.models import PendingMatch, SavedSearch
 from bleibe.alerts.unsubscribe import build_unsubscribe_url
-from bleibe.core.catalogs import Catalog, load_catalog
+from bleibe.applications.models import ListingSnapshot
+from bleibe.core.catalogs import load_catalog
 from bleibe.listings.models import Listing
 from bleibe.outbox.services import queue_mail
 
@@ -34,62 +37,76 @@ def queue_alert_mails() -> None:
         _queue_batch(user_ids=due_user_ids[start : start + USER_BATCH_SIZE])
 
 
-@transaction.atomic
 def _queue_batch(*, user_ids: Sequence[int]) -> None:
-    # The row locks keep two workers from mailing the same match.
+    """Read and render before the transaction, so that approvals get the write lock in between."""
     matches = list(
         PendingMatch.objects.filter(saved_search__user_id__in=user_ids)
-        .select_related("saved_search__user")
-        .prefetch_related("listing")
-        .select_for_update(of=["self"])
         .order_by("-pk")
+        .values_list("pk", "saved_search_id", "listing_id")
     )
-    PendingMatch.objects.filter(pk__in=[match.pk for match in matches]).delete()
-
+    searches = SavedSearch.objects.filter(user_id__in=user_ids, is_mail_enabled=True)
+    searches_by_id = searches.select_related("user").in_bulk()
+    listings_by_id = Listing.objects.in_bulk({listing_id for _, _, listing_id in matches})
     # A listing that was edited since it matched is unavailable, so no unreviewed text is mailed.
-    mailed_matches = [
-        match
-        for match in matches
-        if match.saved_search.is_mail_enabled and match.listing.is_available
+    available_ids = {pk for pk, listing in listings_by_id.items() if listing.is_available}
+
+    listings_by_user: dict[User, dict[int, Listing]] = defaultdict(dict)
+    for _, search_id, listing_id in matches:
+        if search_id in searches_by_id and listing_id in available_ids:
+            user = searches_by_id[search_id].user
+            listings_by_user[user][listing_id] = listings_by_id[listing_id]
+    describe_listing = cache(_describe_listing)
+    mails = [
+        _render_mail(
+            user=user,
+            descriptions=[
+                describe_listing(listing, user.language) for listing in listings.values()
+            ],
+        )
+        for user, listings in listings_by_user.items()
     ]
-    listings_by_user: dict[User, list[Listing]] = defaultdict(list)
-    for match in mailed_matches:
-        listings_by_user[match.saved_search.user].append(match.listing)
-    for user, listings in listings_by_user.items():
-        _queue_alert_mail(user=user, listings=list(dict.fromkeys(listings)))
-    SavedSearch.objects.filter(pk__in={match.saved_search_id for match in mailed_matches}).update(
-        last_mailed_at=timezone.now()
-    )
+
+    with transaction.atomic():
+        deleted_count, _ = PendingMatch.objects.filter(pk__in=[pk for pk, _, _ in matches]).delete()
+        if deleted_count < len(matches):
+            # Another worker or a deletion came between. The next run takes what is left.
+            transaction.set_rollback(True)
+            return
+        for mail in mails:
+            queue_mail(**mail)
+        searches.filter(user__in=listings_by_user).update(last_mailed_at=timezone.now())
 
 
-def _queue_alert_mail(*, user: User, listings: Sequence[Listing]) -> None:
+def _render_mail(*, user: User, descriptions: Sequence[str]) -> dict[str, Any]:
+    """Return the arguments of `queue_mail`."""
     catalog = load_catalog("alerts", user.language)
     unsubscribe_url = build_unsubscribe_url(user_id=user.pk)
     paragraphs = [
         catalog.format_text("mail_introduction"),
-        *(_describe_listing(listing, catalog) for listing in listings[:MAX_LISTED_HOME_COUNT]),
+        *descriptions[:MAX_LISTED_HOME_COUNT],
         catalog.format_text("mail_open_app"),
         f"{catalog.format_text('mail_unsubscribe')}\n{unsubscribe_url}",
     ]
-    queue_mail(
-        user_id=user.pk,
-        subject=catalog.format_plural("mail_subject", count=len(listings)),
-        body="\n\n".join(paragraphs),
-        unsubscribe_url=unsubscribe_url,
-    )
+    return {
+        "user_id": user.pk,
+        "subject": catalog.format_plural("mail_subject", count=len(descriptions)),
+        "body": "\n\n".join(paragraphs),
+        "unsubscribe_url": unsubscribe_url,
+    }
 
 
-def _describe_listing(listing: Listing, catalog: Catalog) -> str:
+def _describe_listing(listing: Listing, language: str) -> str:
+    catalog = load_catalog("alerts", language)
     locale = catalog.language
-    city_name = listing.city.get_name(locale) if listing.city else ""
+    home = ListingSnapshot.from_listing(listing)
     headline = catalog.format_text(
-        f"home_{listing.type}",
-        rooms=format_decimal(listing.rooms, locale=locale),
-        location=", ".join(filter(None, [listing.district, city_name])),
+        f"home_{home.type}",
+        rooms=format_decimal(home.rooms, locale=locale),
+        location=", ".join(filter(None, [home.district, home.city.get_name(locale)])),
     )
     facts = catalog.format_text(
         "home_facts",
-        area=format_decimal(listing.area_m2, locale=locale),
-        rent=format_currency(listing.warm_rent, listing.currency, locale=locale),
+        area=format_decimal(home.area_m2, locale=locale),
+        rent=format_currency(home.warm_rent, home.currency, locale=locale),
     )
     return f"{headline}\n{facts}"

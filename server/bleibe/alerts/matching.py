@@ -1,16 +1,14 @@
 """Alerts the users whose saved searches find a newly published listing."""
 
 from django.db import transaction
-from django.db.models import Q, QuerySet
+from django.db.models import F, Q, QuerySet, Value
+from django.utils import timezone
 
 from bleibe.accounts.models import User
 from bleibe.alerts.models import PendingMatch, SavedSearch
+from bleibe.core.bulk import insert_from_query
 from bleibe.listings.models import Listing
-from bleibe.notifications.models import NotificationKind
-from bleibe.notifications.services import create_notifications
-
-# Each batch is one transaction, so its events leave before the next batch is written.
-BATCH_SIZE = 1000
+from bleibe.notifications.services import create_match_notifications
 
 
 def filter_saved_searches(listing: Listing) -> QuerySet[SavedSearch]:
@@ -27,45 +25,23 @@ def filter_saved_searches(listing: Listing) -> QuerySet[SavedSearch]:
         Q(max_warm_rent=None) | Q(max_warm_rent__gte=listing.warm_rent),
         Q(min_area=None) | Q(min_area__lte=listing.area_m2),
         Q(min_rooms=None) | Q(min_rooms__lte=listing.rooms),
-        Q(available_from=None) | is_date_in_term,
+        Q(available_from=None) | Q(available_from__lt=timezone.localdate()) | is_date_in_term,
         Q(registration=False) | Q(registration=listing.registration_possible),
     )
 
 
+@transaction.atomic
 def alert_matching_users(*, listing: Listing) -> None:
-    """Notify each user once, however many of their searches match, and then queue for mail."""
+    """Notify each user once, however many of their searches match, and queue the match for mail."""
+    if not listing.is_available:
+        return
     searches = filter_saved_searches(listing).exclude(user_id=listing.owner_id)
-    matches = list(searches.values_list("pk", "user_id", "is_mail_enabled"))
-
-    user_ids = list({user_id for _, user_id, _ in matches})
-    for batch in _split_into_batches(user_ids):
-        _notify_users(user_ids=batch, listing=listing)
-
-    mailed_search_ids = [search_id for search_id, _, is_mail_enabled in matches if is_mail_enabled]
-    for batch in _split_into_batches(mailed_search_ids):
-        _create_pending_matches(search_ids=batch, listing=listing)
-
-
-# Both functions read their rows again, because one that was deleted since the match would fail
-# the whole batch's foreign key check.
-
-
-@transaction.atomic
-def _notify_users(*, user_ids: list[int], listing: Listing) -> None:
-    create_notifications(
-        user_ids=list(User.objects.filter(pk__in=user_ids).values_list("pk", flat=True)),
-        kind=NotificationKind.LISTING_MATCH,
-        listing_id=listing.pk,
+    create_match_notifications(
+        users=User.objects.filter(pk__in=searches.values("user_id")), listing_id=listing.pk
     )
-
-
-@transaction.atomic
-def _create_pending_matches(*, search_ids: list[int], listing: Listing) -> None:
-    PendingMatch.objects.bulk_create(
-        PendingMatch(saved_search_id=search_id, listing_id=listing.pk)
-        for search_id in SavedSearch.objects.filter(pk__in=search_ids).values_list("pk", flat=True)
+    insert_from_query(
+        PendingMatch,
+        searches.filter(is_mail_enabled=True),
+        saved_search_id=F("pk"),
+        listing_id=Value(listing.pk),
     )
-
-
-def _split_into_batches(ids: list[int]) -> list[list[int]]:
-    return [ids[start : start + BATCH_SIZE] for start in range(0, len(ids), BATCH_SIZE)]

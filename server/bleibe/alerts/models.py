@@ -1,3 +1,5 @@
+from datetime import date
+
 from django.conf import settings
 from django.db import models
 from django.utils import timezone
@@ -39,6 +41,12 @@ class SavedSearch(models.Model):
     @property
     def city(self) -> City | None:
         return None if self.city_id is None else get_city(self.city_id)
+
+    @property
+    def current_available_from(self) -> date | None:
+        """A move-in date lapses once it has passed, or it would exclude nearly every listing."""
+        has_lapsed = self.available_from is not None and self.available_from < timezone.localdate()
+        return None if has_lapsed else self.available_from
 
     @property
     def types(self) -> list[str]:

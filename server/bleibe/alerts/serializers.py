@@ -30,7 +30,9 @@ class SavedSearchSerializer(serializers.Serializer[SavedSearch]):
     maxWarmRent = serializers.FloatField(source="max_warm_rent", allow_null=True)
     minArea = serializers.FloatField(source="min_area", allow_null=True)
     minRooms = serializers.FloatField(source="min_rooms", allow_null=True)
-    availableFrom = serializers.DateField(source="available_from", allow_null=True)
+    availableFrom = serializers.DateField(
+        source="current_available_from", allow_null=True, help_text="Null once it has passed."
+    )
     registration = serializers.BooleanField()
     isMailEnabled = serializers.BooleanField(source="is_mail_enabled")
 

@@ -1,10 +1,11 @@
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from datetime import timedelta
 
-from django.db.models import Q
+from django.db.models import F, Q, QuerySet, Value
 from django.utils import timezone
 
 from bleibe.accounts.models import User
+from bleibe.core.bulk import insert_from_query
 from bleibe.core.errors import NotFoundError
 from bleibe.notifications.models import Notification, NotificationKind
 from bleibe.realtime.events import publish_event
@@ -46,6 +47,27 @@ def create_notifications(
         )
         for user_id in user_ids
     )
+    _publish_new_event(user_ids=user_ids, kind=kind)
+
+
+def create_match_notifications(*, users: QuerySet[User], listing_id: int) -> None:
+    """Notify `users`, who can be thousands, of a listing that was published for the first time."""
+    kind = NotificationKind.LISTING_MATCH
+    insert_from_query(
+        Notification,
+        users,
+        user_id=F("pk"),
+        kind=Value(kind.value),
+        outcome=Value(""),
+        listing_id=Value(listing_id),
+        is_read=Value(False),
+        created_at=Value(timezone.now()),
+    )
+    notifications = Notification.objects.filter(listing_id=listing_id, kind=kind)
+    _publish_new_event(user_ids=notifications.values_list("user_id", flat=True), kind=kind)
+
+
+def _publish_new_event(*, user_ids: Iterable[int], kind: NotificationKind) -> None:
     publish_event(user_ids=user_ids, event={"type": "notification.new", "kind": str(kind)})
 
 

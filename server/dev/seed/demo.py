@@ -3,9 +3,12 @@ from random import Random
 from django.db import transaction
 
 from bleibe.accounts.models import User
+from bleibe.alerts.services import save_search
 from bleibe.commute.models import CommutePlace, TravelMode
 from bleibe.listings.models import Listing, SavedListing
+from bleibe.listings.selectors.filters import SearchFilters
 from bleibe.listings.statistics import recompute_city_stats
+from bleibe.notifications.models import Notification
 from bleibe.outbox.models import QueuedMail
 from dev.seed.accounts import DemoLogins, build_email, create_demo_logins, create_landlords
 from dev.seed.applications import create_sent_applications, fill_inbox
@@ -56,8 +59,19 @@ def seed_demo_data() -> None:
     create_seeker_activity(logins=logins, market_listings=market_listings)
     create_reports(reporters=applicants, listings=market_listings[24::31])
 
+    renumber_notifications()
+
     # The status mails of the demo applications would flood the console at the first start.
     QueuedMail.objects.all().delete()
+
+
+def renumber_notifications() -> None:
+    """The list is ordered by id, and the demo's events are not created in the order of time."""
+    notifications = list(Notification.objects.order_by("created_at", "pk"))
+    Notification.objects.all().delete()
+    for notification in notifications:
+        notification.pk = None
+    Notification.objects.bulk_create(notifications)
 
 
 def create_seeker_activity(*, logins: DemoLogins, market_listings: list[Listing]) -> None:
@@ -68,6 +82,10 @@ def create_seeker_activity(*, logins: DemoLogins, market_listings: list[Listing]
         SavedListing(user=user, listing=listing)
         for user in (logins.seeker, logins.plus_seeker)
         for listing in market_listings[2:17:3]
+    )
+    save_search(
+        user=logins.plus_seeker,
+        filters=SearchFilters(city=market_listings[0].city, types=["flat"], registration=True),
     )
     CommutePlace.objects.bulk_create(
         CommutePlace(user=logins.plus_seeker, label=label, mode=mode, lat=lat, lng=lng)

@@ -76,6 +76,20 @@ def test_match_is_mailed_once(user, search, approve, time_machine):
     assert user.queued_mails.count() == 1
 
 
+def test_match_that_another_worker_took_meanwhile_is_not_mailed(user, search, approve, monkeypatch):
+    approve()
+
+    def take_matches(*, user_id):
+        search.pending_matches.all().delete()
+        return ""
+
+    monkeypatch.setattr("bleibe.alerts.mail.build_unsubscribe_url", take_matches)
+
+    queue_alert_mails()
+
+    assert list_subjects(user) == []
+
+
 def test_long_batch_lists_ten_homes_and_counts_all(user, search, approve):
     for _ in range(12):
         approve()

@@ -90,6 +90,7 @@ def test_matching_agrees_with_search(user, seed):
     for _ in range(SEARCH_COUNT):
         filters = draw_filters(generator)
         search = create_saved_search(UserFactory(), **filters)
+        filters["available_from"] = search.current_available_from
         listing_ids = filter_listings(SearchFilters(**filters)).values_list("pk", flat=True)
         found_pairs.update((search.pk, listing_id) for listing_id in listing_ids)
 
