@@ -68,6 +68,7 @@ export function SearchScreen({ navigation, route }) {
       >
         <Button
           isPill
+          size="compact"
           variant="dark"
           icon={isMapShown ? 'format-list-bulleted' : 'map-outline'}
           label={isMapShown ? t('search.list') : t('search.map')}

@@ -12,7 +12,15 @@ const QUERY_KEY_ROOTS = {
     'messages',
   ],
   'notification.new': ['notifications', 'badges'],
-  'message.new': ['messages', 'application', 'applications', 'inbox', 'ownListings', 'badges'],
+  'message.new': [
+    'messages',
+    'notifications',
+    'application',
+    'applications',
+    'inbox',
+    'ownListings',
+    'badges',
+  ],
   'listing.state': ['ownListings', 'listing'],
 };
 

@@ -7,7 +7,8 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 const VISIBILITY_MS = 5000;
-const TAB_BAR_CLEARANCE = 84;
+// Also clears the buttons that float above the tab bar.
+const TAB_BAR_CLEARANCE = 120;
 
 /**
  * Shows a short message at the bottom. A modal covers toasts, so a sheet shows messages inline.

@@ -57,6 +57,7 @@ export function SaveSearchButton({ search, onManage }) {
     <>
       <Button
         isPill
+        size="compact"
         variant={isSaved ? 'secondary' : 'primary'}
         icon={isSaved ? 'bell-check-outline' : 'bell-plus-outline'}
         label={isSaved ? t('alerts.saved') : t('alerts.save')}

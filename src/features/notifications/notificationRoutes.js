@@ -1,7 +1,5 @@
-const THREAD_KINDS = ['message', 'report_outcome'];
-
 function getApplicationRouteName({ kind, applicantName }) {
-  if (THREAD_KINDS.includes(kind)) return 'Thread';
+  if (kind === 'message') return 'Thread';
   return applicantName === null ? 'ApplicationDetail' : 'Applicant';
 }
 
