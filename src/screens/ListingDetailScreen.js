@@ -14,6 +14,7 @@ import { DetailsSkeleton, ListingSkeleton } from '../features/listingDetail/List
 import { useListing } from '../features/listings/listingQueries';
 import { useListingTexts } from '../features/listings/useListingTexts';
 import { SaveButton } from '../features/saved/SaveButton';
+import { ReportListingButton } from '../features/safety/ReportListingButton';
 
 function MissingListing({ query, onBack }) {
   const { t } = useTranslation();
@@ -63,7 +64,12 @@ export function ListingDetailScreen({ navigation, route }) {
     <GalleryLayout
       key={listing.id}
       title={formatHeadline(listing)}
-      action={<SaveButton listing={listing} />}
+      action={
+        <>
+          <ReportListingButton listing={listing} />
+          <SaveButton listing={listing} />
+        </>
+      }
       footer={<ApplyBar listing={listing} />}
       onRefresh={query.refetch}
     >

@@ -15,6 +15,7 @@ import { OwnListingActions } from '../features/ownListings/OwnListingActions';
 import { OwnListingCard } from '../features/ownListings/OwnListingCard';
 import { ALL_STATES, useOwnListings } from '../features/ownListings/ownListingQueries';
 import { useDisclosure } from '../hooks/useDisclosure';
+import { SuspensionNotice } from '../features/safety/SuspensionNotice';
 
 export function MyListingsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -85,7 +86,12 @@ export function MyListingsScreen({ navigation }) {
         key={state}
         ref={listRef}
         query={query}
-        header={hasUnfinishedListing ? unfinishedListingRow : null}
+        header={
+          <>
+            <SuspensionNotice className="mx-gutter mt-gap" />
+            {hasUnfinishedListing && unfinishedListingRow}
+          </>
+        }
         renderItem={(listing) => <OwnListingCard listing={listing} onShowActions={showActions} />}
         emptyState={emptyState}
       />

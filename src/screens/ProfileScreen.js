@@ -21,6 +21,8 @@ import { RefusedEditNotice } from '../features/profile/RefusedEditNotice';
 import { useEditedProfile } from '../features/profile/useEditedProfile';
 import { AccountSection } from '../features/settings/AccountSection';
 import { useDisclosure } from '../hooks/useDisclosure';
+import { SafetySection } from '../features/safety/SafetySection';
+import { SuspensionNotice } from '../features/safety/SuspensionNotice';
 
 /** The Profile tab, and the CompleteProfile route that is pushed over a listing. */
 export function ProfileScreen({ navigation, route }) {
@@ -81,9 +83,11 @@ export function ProfileScreen({ navigation, route }) {
         }
       >
         {profile && <OfflineBanner />}
+        <SuspensionNotice />
         <QueryView query={query} skeleton={<ProfileSkeleton />}>
           {renderProfile}
         </QueryView>
+        {!isOverListing && <SafetySection />}
         {!isOverListing && <AccountSection />}
       </ScrollContent>
       {isOverListing && profile && (

@@ -12,6 +12,7 @@ import { DetailsSkeleton, ListingSkeleton } from '../features/listingDetail/List
 import { useListing } from '../features/listings/listingQueries';
 import { useListingTexts } from '../features/listings/useListingTexts';
 import { ReviewDecision } from '../features/review/ReviewDecision';
+import { ReviewSignals } from '../features/safety/ReviewSignals';
 
 export function ReviewListingScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -54,6 +55,7 @@ export function ReviewListingScreen({ navigation, route }) {
         isLoading={isPlaceholderData && !query.isPaused}
       />
       <ListingOverview listing={listing} />
+      <ReviewSignals listing={listing} />
       {isPlaceholderData ? (
         <QueryView query={{ isPaused: query.isPaused }} skeleton={<DetailsSkeleton />} />
       ) : (

@@ -1,49 +1,57 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../components/Badge';
 import { EmptyState } from '../components/feedback/EmptyState';
 import { PagedList } from '../components/layout/PagedList';
 import { Screen } from '../components/layout/Screen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { useReviewQueue } from '../features/review/reviewQueries';
 import { ReviewQueueRow } from '../features/review/ReviewQueueRow';
+import { ReportQueue } from '../features/safety/ReportQueue';
+import { useReportQueue } from '../features/safety/reportQueries';
+import { StatusTabs } from '../components/StatusTabs';
 
 export function ReviewScreen() {
   const { t } = useTranslation();
-  const query = useReviewQueue();
-  const totalCount = query.data?.pages[0].totalCount;
+  const [queueName, setQueueName] = useState('listings');
+  const listingsQuery = useReviewQueue();
+  const reportsQuery = useReportQueue();
   const listRef = useRef(null);
   useScrollToTop(listRef);
+  const tabs = [
+    {
+      value: 'listings',
+      label: t('review.listingsTab'),
+      count: listingsQuery.data?.pages[0].totalCount,
+    },
+    {
+      value: 'reports',
+      label: t('reports.queueTab'),
+      count: reportsQuery.data?.pages[0].totalCount,
+    },
+  ];
   return (
     <Screen>
-      <ScreenHeader
-        isTab
-        title={t('tabs.Review')}
-        actions={
-          totalCount > 0 && (
-            <Badge
-              tone="warning"
-              icon="clock-outline"
-              label={t('review.waiting', { totalCount })}
+      <ScreenHeader isTab title={t('tabs.Review')} />
+      <StatusTabs options={tabs} value={queueName} onChange={setQueueName} />
+      {queueName === 'reports' ? (
+        <ReportQueue query={reportsQuery} listRef={listRef} />
+      ) : (
+        <PagedList
+          ref={listRef}
+          query={listingsQuery}
+          renderItem={(item) => <ReviewQueueRow item={item} />}
+          emptyState={
+            <EmptyState
+              icon="shield-check-outline"
+              message={t('review.empty')}
+              actionLabel={t('review.refresh')}
+              onAction={listingsQuery.refetch}
             />
-          )
-        }
-      />
-      <PagedList
-        ref={listRef}
-        query={query}
-        renderItem={(item) => <ReviewQueueRow item={item} />}
-        emptyState={
-          <EmptyState
-            icon="shield-check-outline"
-            message={t('review.empty')}
-            actionLabel={t('review.refresh')}
-            onAction={query.refetch}
-          />
-        }
-      />
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -10,19 +10,24 @@ export const REVIEW_QUEUE_QUERY_KEY = ['reviewQueue'];
 // No socket event announces a submission or another moderator's decision.
 const POLL_INTERVAL_MS = 60_000;
 
-export function useReviewQueue() {
+/** An infinite query of a moderator's queue, polled while its screen is focused. */
+export function useModerationQueue({ queryKey, path, schema }) {
   const api = useApi();
   const isFocused = useIsFocused();
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
-    queryKey: REVIEW_QUEUE_QUERY_KEY,
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/moderation/listings', {
-        params: { cursor: pageParam },
-        schema: ListReviewQueueResponse,
-        signal,
-      }),
+    queryKey,
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.get(path, { params: { cursor }, schema, signal }),
     enabled: isFocused,
     refetchInterval: POLL_INTERVAL_MS,
+  });
+}
+
+export function useReviewQueue() {
+  return useModerationQueue({
+    queryKey: REVIEW_QUEUE_QUERY_KEY,
+    path: '/moderation/listings',
+    schema: ListReviewQueueResponse,
   });
 }

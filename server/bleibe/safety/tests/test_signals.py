@@ -5,6 +5,7 @@ import pytest
 from bleibe.city_stats.tests.factories import CityStatsFactory
 from bleibe.listings.tests.factories import ListingFactory
 from bleibe.media.tests.factories import PhotoFileFactory
+from bleibe.replies.tests.factories import MessageFactory
 
 DHASH = "9c3a5e71b2d4f0867a1ce3590d6b48f2"
 
@@ -128,3 +129,16 @@ def test_payment_request_in_a_note_warns_only_the_seeker(application, seeker_cli
 
     assert response.json()["noteWarnings"] == []
     assert seeker_client.get(path).json()["noteWarnings"] == ["payment_before_viewing"]
+
+
+@pytest.mark.parametrize(
+    ("is_from_seeker", "expected_warnings"), [(False, ["lister_abroad"]), (True, [])]
+)
+def test_being_abroad_is_a_warning_only_about_a_lister(
+    create_client, is_from_seeker, expected_warnings
+):
+    message = MessageFactory(from_seeker=is_from_seeker, text="Ich lebe im Ausland.")
+
+    page = create_client(message.recipient).get(f"/applications/{message.application_id}/messages")
+
+    assert page.json()["results"][0]["warnings"] == expected_warnings
