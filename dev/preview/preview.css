@@ -7,3 +7,8 @@ textarea:focus {
 * {
   scrollbar-width: none;
 }
+
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -8,6 +8,7 @@ import {
   openApplySheet,
   openFirstListing,
   pressButton,
+  searchCity,
   sendApplication,
 } from './support/listingSteps.js';
 import { SERVER_DIRECTORY } from './support/paths.js';
@@ -31,15 +32,6 @@ async function signInByCode(page, email) {
   const codeInput = page.getByLabel(t('signIn.code'));
   await codeInput.waitFor();
   await codeInput.fill(await harness.readSignInCode(email));
-}
-
-async function searchCity(page, cityName) {
-  await page.getByRole('button', { name: t('cities.choose') }).click();
-  await page.getByLabel(t('cities.searchField')).fill(cityName);
-  const resultsResponse = page.waitForResponse(/\/listings\?.*cityId=/);
-  await page.getByRole('dialog').getByText(cityName, { exact: true }).first().click();
-  await resultsResponse;
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
 async function addDocument(page, step) {
@@ -74,7 +66,7 @@ async function getNewestApplication(email) {
 test('a new user finds a home in Berlin, completes the profile and applies in German', async () => {
   const page = await harness.openApp();
   await signInByCode(page, logins.newUser);
-  await searchCity(page, 'Berlin');
+  await searchCity(page, t, 'Berlin');
   await openFirstListing(page, t);
   await pressButton(page, t('apply.completeProfile'));
   await completeProfile(page);
@@ -96,7 +88,7 @@ test('a new user finds a home in Berlin, completes the profile and applies in Ge
 
 test('a purchase from the used quota gives a fourth letter and a priority application', async () => {
   const page = await harness.openApp({ email: logins.seeker });
-  await searchCity(page, 'Berlin');
+  await searchCity(page, t, 'Berlin');
   await openFirstListing(page, t);
   await openApplySheet(page, t);
   await page.getByLabel(t('letters.note')).fill(NOTE);

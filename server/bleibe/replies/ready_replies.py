@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from django.db import models
 
+from bleibe.applications.models import ApplicationStatus
 from bleibe.core.catalogs import load_catalog
 from bleibe.core.languages import Language
 
@@ -21,7 +22,9 @@ class ReadyReply:
     meaning: str | None
 
 
-def list_ready_replies(*, language: str) -> list[ReadyReply]:
+def list_ready_replies(*, status: str, language: str) -> list[ReadyReply]:
+    """The replies about a viewing time suit only the `status` invited."""
+    is_invited = status == ApplicationStatus.INVITED
     return [
         ReadyReply(
             topic=topic,
@@ -29,6 +32,7 @@ def list_ready_replies(*, language: str) -> list[ReadyReply]:
             meaning=None if language == Language.GERMAN else _format_reply(topic, language),
         )
         for topic in ReadyReplyTopic
+        if is_invited or topic == ReadyReplyTopic.THANK
     ]
 
 

@@ -41,12 +41,12 @@ class MessageListView(APIView):
         user = request.user
         application = get_application(user=user, application_id=application_id)
         query = validate_input(PageQuerySerializer, request.query_params)
-        is_seeker = application.seeker_id == user.pk
+        ready_replies = list_ready_replies(status=application.status, language=user.language)
         page = {
             **list_messages(application=application, **query),
             "can_send": can_send_message(application=application, sender=user),
             "time_zone": TIME_ZONES[application.listing_snapshot.country],
-            "ready_replies": list_ready_replies(language=user.language) if is_seeker else [],
+            "ready_replies": ready_replies if application.seeker_id == user.pk else [],
         }
         return Response(MessagePageSerializer(page, context={"request": request}).data)
 

@@ -14,7 +14,9 @@ export const ApplicationCardWithReplies = memo(function ApplicationCardWithRepli
   const footer = (hasUpcomingViewing || hasUnreadMessages) && (
     <>
       {hasUpcomingViewing && <ViewingStrip application={application} role="seeker" />}
-      {hasUnreadMessages && <ThreadLink application={application} size="compact" />}
+      {hasUnreadMessages && (
+        <ThreadLink application={application} variant="secondary" size="compact" />
+      )}
     </>
   );
   return <ApplicationCard application={application} footer={footer} />;

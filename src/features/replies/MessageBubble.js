@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Translation } from '../translations/Translation';
+import { useIsReplyTranslated } from './useIsReplyTranslated';
 
 // A message can be in any language, whatever the app's is.
 const messageTextStyle = { writingDirection: 'auto' };
@@ -18,8 +19,8 @@ export function Bubble({ text, isOwn, caption, menu, children }) {
       <View className={clsx('max-w-full flex-row items-center', !isOwn && !menu && 'pe-10')}>
         <View
           className={clsx(
-            'shrink rounded-card px-3.5 py-2.5',
-            isOwn ? 'bg-brand-soft' : 'border border-border bg-surface',
+            'shrink rounded-card border px-3.5 py-2.5',
+            isOwn ? 'border-brand-soft bg-brand-tint' : 'border-border bg-surface',
           )}
         >
           <Text
@@ -45,14 +46,27 @@ export function Bubble({ text, isOwn, caption, menu, children }) {
 }
 
 /** `renderMenu` and `renderWarning` take the message, and are called for a received one only. */
-export const MessageBubble = memo(function MessageBubble({ message, renderMenu, renderWarning }) {
+export const MessageBubble = memo(function MessageBubble({
+  message,
+  role,
+  renderMenu,
+  renderWarning,
+}) {
   const { formatTime } = useFormatters();
   const { id, text, isOwn, createdAt } = message;
-  if (isOwn) return <Bubble isOwn text={text} caption={formatTime(createdAt)} />;
+  const isReplyTranslated = useIsReplyTranslated(role);
+  const translation = <Translation sourceKind="message" sourceId={id} text={text} />;
+  if (isOwn) {
+    return (
+      <Bubble isOwn text={text} caption={formatTime(createdAt)}>
+        {isReplyTranslated && translation}
+      </Bubble>
+    );
+  }
   return (
     <View className="gap-1.5">
       <Bubble text={text} caption={formatTime(createdAt)} menu={renderMenu?.(message)}>
-        <Translation sourceKind="message" sourceId={id} text={text} />
+        {translation}
       </Bubble>
       {renderWarning?.(message)}
     </View>

@@ -24,14 +24,14 @@ function DayHeading({ createdAt }) {
   );
 }
 
-function MessageRow({ message, olderMessage, timeZone, ...renderers }) {
+function MessageRow({ message, olderMessage, timeZone, ...bubbleProps }) {
   if (!message.id) return <UnsentBubble message={message} />;
   const startsDay = !olderMessage || !isSameDay(olderMessage.createdAt, message.createdAt);
   return (
     <>
       {startsDay && <DayHeading createdAt={message.createdAt} />}
       {message.kind === 'text' ? (
-        <MessageBubble message={message} {...renderers} />
+        <MessageBubble message={message} {...bubbleProps} />
       ) : (
         <ViewingStep message={message} timeZone={timeZone} />
       )}
@@ -43,7 +43,7 @@ function MessageRow({ message, olderMessage, timeZone, ...renderers }) {
  * The thread, with the newest message at the bottom and `introduction` above the oldest. An inverted
  * list stays at the newest message when the keyboard opens, and FlashList 2 has none.
  */
-export function MessageList({ applicationId, query, listRef, introduction, ...renderers }) {
+export function MessageList({ applicationId, query, listRef, introduction, ...bubbleProps }) {
   const sentMessages = useMemo(() => getPageResults(query.data), [query.data]);
   const unsentMessages = useUnsentMessages({ applicationId, messages: sentMessages });
   const messages = [...unsentMessages, ...sentMessages];
@@ -67,7 +67,7 @@ export function MessageList({ applicationId, query, listRef, introduction, ...re
             message={item}
             olderMessage={messages[index + 1]}
             timeZone={timeZone}
-            {...renderers}
+            {...bubbleProps}
           />
         </View>
       )}

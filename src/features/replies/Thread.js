@@ -53,6 +53,7 @@ export function Thread({ application, query, ...renderers }) {
       )}
       <MessageList
         applicationId={id}
+        role={role}
         query={query}
         listRef={listRef}
         introduction={<ThreadIntroduction application={application} />}

@@ -78,6 +78,7 @@ export function ViewingCard({ application, role }) {
   const formatViewingTime = useViewingTimeFormatter();
   const { viewing, status, applicant, listing } = application;
   const state = viewing && getViewingState(viewing);
+  const canAnswer = role === 'seeker' && state !== 'past';
   const canPropose = role === 'lister' && status === 'invited' && Boolean(applicant);
   // An inbox row, which stands in while the application loads, has no listing.
   const canAddToCalendar = state === 'confirmed' && Boolean(listing);
@@ -95,9 +96,9 @@ export function ViewingCard({ application, role }) {
           {viewing && <ViewingBadge viewing={viewing} />}
         </View>
       </View>
-      {(canPropose || (state !== 'past' && (role === 'seeker' || canAddToCalendar))) && (
+      {(canAnswer || canPropose || canAddToCalendar) && (
         <View className="flex-row flex-wrap gap-2">
-          {role === 'seeker' && <AnswerButtons application={application} />}
+          {canAnswer && <AnswerButtons application={application} />}
           {canPropose && <ProposeButton application={application} />}
           {canAddToCalendar && <CalendarButton application={application} />}
         </View>

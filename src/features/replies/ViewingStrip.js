@@ -32,7 +32,7 @@ export function ViewingStrip({ application, role }) {
   const { id, viewing, listing } = application;
   const needsAnswer = role === 'seeker' && getViewingState(viewing) === 'proposed';
   return (
-    <View className="flex-row flex-wrap items-center gap-2 rounded-control bg-brand-tint px-gap py-2">
+    <View className="flex-row flex-wrap items-center gap-2 rounded-control border border-brand-soft bg-brand-tint px-gap py-2">
       <View accessible className="shrink grow basis-32">
         <Text weight="medium">{formatViewingTime(viewing)}</Text>
         {role === 'seeker' && (

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { focusManager, useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { useApi } from '../../api/ApiContext';
@@ -53,7 +53,10 @@ export function useSendAttempt(clientId) {
 export function useMarkMessagesRead({ applicationId, messages }) {
   const api = useApi();
   const queryClient = useQueryClient();
-  const isFocused = useIsFocused();
+  const isScreenFocused = useIsFocused();
+  // On Android, events keep arriving while the app is in the background.
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isDisplayed = isScreenFocused && isAppActive;
   const isOnline = useIsOnline();
   const lastUnreadId = messages.find(({ isUnread }) => isUnread)?.id;
   const { mutate: markRead } = useMutation({
@@ -68,6 +71,6 @@ export function useMarkMessagesRead({ applicationId, messages }) {
   });
 
   useEffect(() => {
-    if (lastUnreadId && isFocused && isOnline) markRead(lastUnreadId);
-  }, [lastUnreadId, isFocused, isOnline, markRead]);
+    if (lastUnreadId && isDisplayed && isOnline) markRead(lastUnreadId);
+  }, [lastUnreadId, isDisplayed, isOnline, markRead]);
 }

@@ -4,9 +4,9 @@ import { Keyboard } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { playSuccessHaptic } from '../../utils/haptics';
-import { useAccount } from '../account/accountQueries';
 import { useDraft } from '../drafts/useDraft';
 import { useSendMessage } from './messageMutations';
+import { useIsReplyTranslated } from './useIsReplyTranslated';
 import { useAnswerViewing } from './viewingMutations';
 
 // A ready reply that speaks of the viewing also answers it, so that the two cannot disagree.
@@ -15,15 +15,13 @@ const VIEWING_STATUS_BY_TOPIC = { confirm: 'confirmed', reschedule: 'declined' }
 /** Holds the typed text and the reply in preview. `onSent` is called when a message leaves. */
 export function useComposer({ application, onSent }) {
   const { id, role, viewing } = application;
-  const { data: account } = useAccount();
   const { initialDraft, saveDraft, discardDraft } = useDraft(`message:${id}`);
   const [text, setText] = useState(initialDraft ?? '');
   const [previewedReply, setPreviewedReply] = useState({});
   const preview = useDisclosure();
   const { mutate: sendMessage } = useSendMessage(id);
   const { answerViewing } = useAnswerViewing(application);
-  const isTranslated =
-    role === 'seeker' && Boolean(account?.isTranslatorAvailable) && account.language !== 'de';
+  const isTranslated = useIsReplyTranslated(role);
 
   function changeText(nextText) {
     setText(nextText);

@@ -36,6 +36,7 @@ export function Translation({ text, ...source }) {
   // Holds the text, so that a recycled list row does not translate its next item unasked.
   const [expandedText, setExpandedText] = useState(null);
   const isExpanded = expandedText === text;
+  const label = isExpanded ? t('translations.hide') : t('translations.show');
 
   if (!account?.isTranslatorAvailable) return null;
   if (account.language === 'de' && GERMAN_SOURCE_KINDS.includes(source.sourceKind)) return null;
@@ -44,13 +45,14 @@ export function Translation({ text, ...source }) {
       {isExpanded && <TranslatedText source={source} text={text} language={account.language} />}
       <Pressable
         role="button"
+        aria-label={label}
         aria-expanded={isExpanded}
         onPress={() => setExpandedText(isExpanded ? null : text)}
         className="-mb-2.5 min-h-touch flex-row items-center gap-1.5 self-start active:opacity-60"
       >
         <Icon name="translate" size="small" color="action" />
         <Text weight="medium" color="action" className="shrink">
-          {isExpanded ? t('translations.hide') : t('translations.show')}
+          {label}
         </Text>
       </Pressable>
     </View>

@@ -109,6 +109,8 @@ def test_badge_counts_the_applications_that_the_lister_has_not_opened(
     assert lister_client.get("/badges").json() == {
         "unseenStatusChangeCount": 0,
         "newApplicationCount": 2,
+        "unreadSeekerMessageCount": 0,
+        "unreadListerMessageCount": 0,
         "unreadNotificationCount": 2,
     }
 

@@ -84,6 +84,8 @@ def answer_viewing(
         return
     viewing.status = status
     viewing.save(update_fields=["status"])
+    # The seeker can answer without opening the thread.
+    application.messages.filter(kind=MessageKind.VIEWING_PROPOSED).update(is_read=True)
     _notify_recipient(_record_step(application, viewing, sender=seeker), viewing)
 
 

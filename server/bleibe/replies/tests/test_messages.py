@@ -155,6 +155,14 @@ def test_ready_reply_has_no_meaning_for_a_german_reader(application, seeker_clie
     assert fetch_thread(seeker_client, application)["readyReplies"][0]["meaning"] is None
 
 
+def test_accepted_seeker_has_no_ready_reply_about_a_viewing(application, seeker_client):
+    Application.objects.update(status="accepted")
+
+    replies = fetch_thread(seeker_client, application)["readyReplies"]
+
+    assert [reply["topic"] for reply in replies] == ["thank"]
+
+
 @pytest.mark.parametrize("client_name", ["seeker_client", "lister_client"])
 def test_account_deletion_removes_the_thread_and_the_viewing(request, application, client_name):
     MessageFactory(application=application)

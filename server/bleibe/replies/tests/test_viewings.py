@@ -126,3 +126,12 @@ def test_decline_cancels_the_viewing(application, seeker_client, lister_client):
     patch_application(lister_client, application, status="declined")
 
     assert fetch_application(seeker_client, application)["viewing"] is None
+
+
+def test_answer_marks_the_proposal_read(application, seeker_client, lister_client):
+    put_viewing(lister_client, application)
+    count_before = fetch_application(seeker_client, application)["unreadMessageCount"]
+
+    response = answer_viewing(seeker_client, application)
+
+    assert (count_before, response.json()["unreadMessageCount"]) == (1, 0)
