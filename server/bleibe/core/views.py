@@ -5,6 +5,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
 
 
@@ -13,6 +14,13 @@ class PublicView(APIView):
 
     authentication_classes = ()
     permission_classes = ()
+
+
+class PostThrottledView(APIView):
+    """A route whose `throttle_scope` limits POST and leaves reading unlimited."""
+
+    def get_throttles(self) -> list[BaseThrottle]:
+        return super().get_throttles() if self.request.method == "POST" else []
 
 
 class HealthSerializer(serializers.Serializer[Any]):

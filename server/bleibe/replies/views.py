@@ -1,7 +1,6 @@
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.response import Response
-from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
 
 from bleibe.accounts.authentication import AuthenticatedRequest
@@ -10,6 +9,7 @@ from bleibe.applications.serializers.applications import ApplicationSerializer
 from bleibe.applications.views.applications import build_application_response
 from bleibe.core.pagination import PageQuerySerializer
 from bleibe.core.serializers import validate_input
+from bleibe.core.views import PostThrottledView
 from bleibe.geography.countries import TIME_ZONES
 from bleibe.replies.ready_replies import list_ready_replies
 from bleibe.replies.selectors import can_send_message, list_messages
@@ -25,11 +25,8 @@ from bleibe.replies.services.messages import mark_messages_read, send_message
 from bleibe.replies.services.viewings import answer_viewing, propose_viewing
 
 
-class MessageListView(APIView):
+class MessageListView(PostThrottledView):
     throttle_scope = "create_message"
-
-    def get_throttles(self) -> list[BaseThrottle]:
-        return super().get_throttles() if self.request.method == "POST" else []
 
     @extend_schema(
         operation_id="listMessages",

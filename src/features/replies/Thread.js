@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from '../../components/feedback/Notice';
@@ -42,11 +42,13 @@ export function ThreadLayout({ children }) {
 export function Thread({ application, query, ...renderers }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
+  // On a small phone, the viewing and the keyboard together leave no room for messages.
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const { canSend, readyReplies } = query.data.pages[0];
   const { id, role, viewing } = application;
   return (
     <>
-      {viewing && !viewing.isPast && (
+      {viewing && !viewing.isPast && !isKeyboardVisible && (
         <View className="border-b border-border bg-surface px-gutter pb-2">
           <ViewingStrip application={application} role={role} />
         </View>

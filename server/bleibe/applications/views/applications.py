@@ -3,7 +3,6 @@ from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.response import Response
-from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
 
 from bleibe.accounts.authentication import AuthenticatedRequest
@@ -27,6 +26,7 @@ from bleibe.applications.serializers.requests import (
 from bleibe.applications.services.sending import send_application, set_shared_documents
 from bleibe.applications.services.status_changes import change_status, mark_status_seen
 from bleibe.core.serializers import validate_input
+from bleibe.core.views import PostThrottledView
 from bleibe.media.responses import build_document_response
 
 
@@ -38,11 +38,8 @@ def build_application_response(
     return Response(serializer.data, status=status_code)
 
 
-class ApplicationListView(APIView):
+class ApplicationListView(PostThrottledView):
     throttle_scope = "create_application"
-
-    def get_throttles(self) -> list[BaseThrottle]:
-        return super().get_throttles() if self.request.method == "POST" else []
 
     @extend_schema(
         operation_id="listApplications",
@@ -110,6 +107,8 @@ class BadgesView(APIView):
 
 
 class DocumentFileView(APIView):
+    throttle_scope = "download_document"
+
     @extend_schema(
         operation_id="getDocumentFile",
         responses={(200, "application/pdf", "image/jpeg"): OpenApiTypes.BINARY},

@@ -1,5 +1,6 @@
 import pytest
 from django.utils import timezone
+from rest_framework.throttling import ScopedRateThrottle
 
 from bleibe.accounts.models import Block
 from bleibe.applications.models import Application
@@ -93,6 +94,16 @@ def test_fifty_unread_messages_are_the_limit(application, lister_client):
     MessageFactory.create_batch(50, application=application)
 
     assert get_refusal(post_message(lister_client, application)) == (409, "message_limit_reached")
+
+
+def test_throttle_limits_sending_but_not_reading(application, seeker_client, monkeypatch):
+    monkeypatch.setitem(ScopedRateThrottle.THROTTLE_RATES, "create_message", "1/hour")
+    post_message(seeker_client, application)
+
+    response = post_message(seeker_client, application, client_id="second")
+
+    assert get_refusal(response) == (429, "throttled")
+    assert len(fetch_thread(seeker_client, application)["results"]) == 1
 
 
 def test_event_reaches_both_parties(
