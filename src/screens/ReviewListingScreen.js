@@ -12,6 +12,7 @@ import { DetailsSkeleton, ListingSkeleton } from '../features/listingDetail/List
 import { useListing } from '../features/listings/listingQueries';
 import { useListingTexts } from '../features/listings/useListingTexts';
 import { ReviewDecision } from '../features/review/ReviewDecision';
+import { ListingChanges } from '../features/safety/ListingChanges';
 import { ReviewSignals } from '../features/safety/ReviewSignals';
 
 export function ReviewListingScreen({ navigation, route }) {
@@ -54,8 +55,9 @@ export function ReviewListingScreen({ navigation, route }) {
         photos={listing.photos ?? [listing.coverPhoto].filter(Boolean)}
         isLoading={isPlaceholderData && !query.isPaused}
       />
-      <ListingOverview listing={listing} />
       <ReviewSignals listing={listing} />
+      <ListingOverview listing={listing} />
+      <ListingChanges listing={listing} />
       {isPlaceholderData ? (
         <QueryView query={{ isPaused: query.isPaused }} skeleton={<DetailsSkeleton />} />
       ) : (

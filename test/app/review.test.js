@@ -8,6 +8,7 @@ async function openPendingListing() {
   const app = await renderReviewQueue([createPendingListing()]);
   await pressButton(/2-room flat/);
   await screen.findByRole('button', { name: 'Approve' });
+  await screen.findByText(/checks found nothing/);
   return app;
 }
 
@@ -98,6 +99,7 @@ test("offers no decision on the moderator's own listing", async () => {
   await renderReviewQueue([createOwnListing({ state: 'pending' })]);
 
   await navigateTo('ReviewListing', { listingId: '1' });
+  await screen.findByText(/checks found nothing/);
 
   expect(await screen.findByText(/Another moderator has to review it/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();

@@ -21,7 +21,7 @@ async function openListingReport() {
 }
 
 async function sendScamReport() {
-  await chooseOption('Scam or request for money');
+  await chooseOption(/Scam or request for money/);
   await pressButton('Send report');
 }
 
@@ -101,7 +101,7 @@ describe('reporting', () => {
     const { api } = await renderApplication('Applicant', createReceivedApplication());
 
     await pressButton('Report or block');
-    await pressButton('Report this person');
+    await pressButton(/Report this person/);
     await sendScamReport();
 
     await screen.findByText(THANKS);
@@ -114,7 +114,7 @@ describe('blocking', () => {
     await renderThread(createMessage());
 
     await pressButton('Report or block');
-    await pressButton('Block this person');
+    await pressButton(/Block this person/);
     await pressButton('Block');
 
     expect(await screen.findByText('You have blocked this person.')).toBeOnTheScreen();
@@ -123,7 +123,7 @@ describe('blocking', () => {
   test('unblocks a person from the list in Profile', async () => {
     await renderApp({ route: 'Profile', state: { blocks: [createBlock()] } });
 
-    await pressButton('Blocked people');
+    await pressButton(/Blocked people/);
     await pressButton('Unblock Test Applicant');
 
     expect(await screen.findByText(/You have not blocked anyone/)).toBeOnTheScreen();
@@ -200,7 +200,7 @@ describe('data and operator links', () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
     await renderApp({ route: 'Profile', state: { operatorLinks } });
 
-    await pressButton('Terms of use');
+    await pressButton(/Terms of use/);
 
     expect(openUrl).toHaveBeenCalledWith(termsUrl);
     expect(screen.queryByRole('button', { name: /Contact us|Privacy policy/ })).toBeNull();

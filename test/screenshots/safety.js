@@ -13,18 +13,21 @@ async function openReports({ openApp, t }, beforeLoad) {
   return page;
 }
 
-/** Returns the first application in the inbox of the demo lister that has `status`. */
-async function findReceivedApplication(listerApi, status) {
+/** Returns the size and the first applicant of the demo lister's newest inbox. */
+async function findInbox(listerApi) {
   const { results: listings } = await listerApi.get('/account/listings?state=published');
-  const inbox = await listerApi.get(`/listings/${listings[0].id}/applications?status=${status}`);
-  return inbox.results[0];
+  const { id, applicationCount } = listings[0];
+  const { results: applications } = await listerApi.get(`/listings/${id}/applications`);
+  return { applicationCount, applicant: applications[0].applicant };
 }
 
 export async function blockFilled({ openApp, capture, t, signIn }) {
-  const { applicant } = await findReceivedApplication(await signIn(logins.lister), 'viewed');
+  const { applicant, applicationCount } = await findInbox(await signIn(logins.lister));
   const page = await openApp({ email: logins.lister });
   await openTab(page, t, 'MyListings');
-  await page.getByRole('button', { name: /23/ }).first().click();
+  await page
+    .getByRole('button', { name: t('ownListings.applicationCount', { count: applicationCount }) })
+    .click();
   await page.getByRole('button', { name: applicant.displayName }).first().click();
   await pressButton(page, t('safety.menu'));
   await capture(page, 'menu');
@@ -92,7 +95,7 @@ export async function signalsFilled({ openApp, capture, t }) {
   await openTab(page, t, 'Review');
   await page.getByRole('button', { name: t('verdicts.unusually_low') }).click();
   await page.getByText(t('signals.title')).waitFor();
-  await capture(page, 'scam', { height: 1500 });
+  await capture(page, 'scam', { height: 1100 });
   await pressButton(page, t('common.back'));
   await page.getByRole('button', { name: t('review.edited') }).click();
   await page.getByText(t('signals.changes.title')).waitFor();
@@ -120,7 +123,7 @@ export async function suspension({ openApp, capture, t, signIn }) {
     .first()
     .click();
   await page
-    .getByRole('button', { name: t('threads.title') })
+    .getByRole('button', { name: t('threads.unreadCount', { count: 1 }) })
     .last()
     .click();
   await page.getByText(t('signals.warningTitle')).waitFor();
@@ -139,4 +142,7 @@ export async function suspension({ openApp, capture, t, signIn }) {
   await capture(listerPage, 'own-listings');
   await openTab(listerPage, t, 'Profile');
   await capture(listerPage, 'profile', { height: 1600 });
+  const download = listerPage.waitForEvent('download');
+  await listerPage.getByRole('button', { name: t('safety.export') }).click();
+  await download;
 }

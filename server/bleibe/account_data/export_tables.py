@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from django.db.models import Model
 
 from bleibe.accounts.models import Block, Session, User
-from bleibe.alerts.models import PendingMatch, SavedSearch
+from bleibe.alerts.models import PendingAlert, PendingMatch, SavedSearch
 from bleibe.applications.models import ApplicantSnapshot, Application, ListingSnapshot, StatusChange
 from bleibe.billing.models import Purchase
 from bleibe.commute.models import CommutePlace
@@ -70,5 +70,5 @@ EXPORT_TABLES = (
     ExportTable("sanctions", Sanction, "user"),
 )
 
-# Short-lived copies of exported data.
-UNEXPORTED_MODELS = (PendingMatch, QueuedMail, Translation)
+# Queues and caches, which hold short-lived copies of exported data.
+UNEXPORTED_MODELS = (PendingAlert, PendingMatch, QueuedMail, Translation)

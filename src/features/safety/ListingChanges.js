@@ -7,6 +7,7 @@ import { QuotedText } from '../../components/QuotedText';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useReviewSignals } from './reportQueries';
 
 const EMPTY_VALUE = '–';
 
@@ -52,12 +53,14 @@ function ChangedValues({ before, after, format, isLong }) {
   );
 }
 
-export function ListingChanges({ changes, addedPhotos, currency }) {
+/** What an edit changed since the last approval. `ReviewSignals` shows the query's other states. */
+export function ListingChanges({ listing }) {
   const { t } = useTranslation();
-  const fields = useChangedFields(currency);
+  const fields = useChangedFields(listing.currency);
+  const { changes = [], addedPhotos } = useReviewSignals(listing).data ?? {};
   if (changes.length === 0) return null;
   return (
-    <Card className="px-3.5 pb-3.5 pt-2.5">
+    <Card className="mx-gutter mt-gutter px-3.5 pb-3.5 pt-2.5">
       <Section title={t('signals.changes.title')}>
         {changes.map(({ field, before, after }) => (
           <View key={field} className="gap-1.5">

@@ -11,7 +11,6 @@ import { Photo } from '../../components/Photo';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
-import { ListingChanges } from './ListingChanges';
 import { useReviewSignals } from './reportQueries';
 import { FindingRows, SignalRow } from './SignalRow';
 
@@ -64,20 +63,13 @@ function SignalList({ findings, reusedPhotos, lowRentRatio }) {
   );
 }
 
-/** The advisory signals of a listing in review, and what changed since its last approval. */
+/** The advisory signals of a listing in review. */
 export function ReviewSignals({ listing }) {
   const { t } = useTranslation();
   const { data: signals, error, isPaused, refetch } = useReviewSignals(listing);
 
   function renderContent() {
-    if (signals) {
-      return (
-        <>
-          <SignalList {...signals} />
-          <ListingChanges {...signals} currency={listing.currency} />
-        </>
-      );
-    }
+    if (signals) return <SignalList {...signals} />;
     if (isPaused) return <Notice tone="neutral" icon="wifi-off" message={t('signals.offline')} />;
     if (error) return <ErrorNotice error={error} onRetry={refetch} />;
     return (
@@ -87,5 +79,5 @@ export function ReviewSignals({ listing }) {
     );
   }
 
-  return <View className="gap-gap bg-page px-gutter pt-gutter">{renderContent()}</View>;
+  return <View className="bg-surface px-gutter pt-gap">{renderContent()}</View>;
 }

@@ -17,6 +17,7 @@ from bleibe.media.models import MediaFile
 from bleibe.media.similarity import find_similar_photo_ids
 from bleibe.moderation.models import Outcome
 from bleibe.text_signals.detection import Finding, find_signals
+from bleibe.text_signals.sentences import split_sentences
 
 
 class ChangedField(models.TextChoices):
@@ -94,10 +95,21 @@ def _get_low_rent_ratio(listing: Listing) -> Decimal | None:
 def _list_changes(approved_content: dict[str, Any], content: dict[str, Any]) -> list[Change]:
     before, after = _format_fields(approved_content), _format_fields(content)
     return [
-        Change(field, before[field], after[field])
+        _build_change(field, before[field], after[field])
         for field in ChangedField
         if before[field] != after[field]
     ]
+
+
+def _build_change(field: ChangedField, before: str | None, after: str | None) -> Change:
+    """Of a description, keep the sentences that differ: one added sentence is easy to overlook."""
+    if field == ChangedField.DESCRIPTION:
+        old_sentences, new_sentences = split_sentences(before or ""), split_sentences(after or "")
+        removed_text = " ".join(text for text in old_sentences if text not in new_sentences)
+        added_text = " ".join(text for text in new_sentences if text not in old_sentences)
+        if removed_text or added_text:
+            return Change(field, removed_text or None, added_text or None)
+    return Change(field, before, after)
 
 
 def _format_fields(content: dict[str, Any]) -> dict[str, str | None]:

@@ -99,6 +99,19 @@ def test_edit_lists_what_changed_since_the_approval(create_client, approved_list
     ]
 
 
+def test_description_change_holds_only_the_new_sentence(
+    create_client, approved_listing, get_signals
+):
+    create_client(approved_listing.owner).patch(
+        f"/listings/{approved_listing.pk}",
+        {"description": "Helle Altbauwohnung mit Balkon. Kontakt nur per WhatsApp."},
+    )
+
+    assert get_signals(approved_listing)["changes"] == [
+        {"field": "description", "before": None, "after": "Kontakt nur per WhatsApp."}
+    ]
+
+
 def test_rejected_edit_is_not_the_baseline(
     create_client, moderator_client, approved_listing, get_signals
 ):
