@@ -12,6 +12,14 @@ const CATALOG_LOADERS = {
   ar: () => require('./locales/ar.json'),
   de: () => require('./locales/de.json'),
   en: () => require('./locales/en.json'),
+  fr: () => require('./locales/fr.json'),
+  it: () => require('./locales/it.json'),
+  ro: () => require('./locales/ro.json'),
+  fa: () => require('./locales/fa.json'),
+  pl: () => require('./locales/pl.json'),
+  ru: () => require('./locales/ru.json'),
+  tr: () => require('./locales/tr.json'),
+  uk: () => require('./locales/uk.json'),
 };
 
 export async function createI18n(languageCode) {
