@@ -53,6 +53,8 @@ TRANSITION_BY_TARGET_STATUS: dict[str, Transition] = {
 
 # The lister can clear an anonymised application from the inbox, but has nobody to invite or accept.
 ANONYMIZED_ACTIONS = (ApplicationAction.VIEW, ApplicationAction.DECLINE)
+# A block or a suspension prevents these.
+CONTACT_ACTIONS = (ApplicationAction.INVITE, ApplicationAction.ACCEPT)
 DOCUMENT_SHARING_STATUSES = (*OPEN_STATUSES, ApplicationStatus.ACCEPTED)
 
 

@@ -1,10 +1,10 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { ConfirmDialog } from '../../components/modal/ConfirmDialog';
 import { Sheet, SheetBody } from '../../components/modal/Sheet';
+import { useActionAfterClose } from '../../hooks/useActionAfterClose';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useCreateBlock } from './blockMutations';
 import { ReportSheet } from './ReportSheet';
@@ -34,18 +34,8 @@ export function ContactMenu({ application }) {
   const menu = useDisclosure();
   const reportSheet = useDisclosure();
   const blockDialog = useDisclosure();
-  const nextModalRef = useRef(null);
+  const { closeAndRun, handleHidden } = useActionAfterClose(menu.close);
   if (!application?.listingId || application.applicant === null) return null;
-
-  function chooseModal(modal) {
-    nextModalRef.current = modal;
-    menu.close();
-  }
-
-  function openChosenModal() {
-    nextModalRef.current?.open();
-    nextModalRef.current = null;
-  }
 
   return (
     <>
@@ -54,21 +44,21 @@ export function ContactMenu({ application }) {
         title={t('safety.menu')}
         isVisible={menu.isVisible}
         onClose={menu.close}
-        onHidden={openChosenModal}
+        onHidden={handleHidden}
       >
         <SheetBody>
           <MenuGroup>
             <MenuRow
               icon="flag-outline"
               title={t('reports.titles.application')}
-              onPress={() => chooseModal(reportSheet)}
+              onPress={() => closeAndRun(reportSheet.open)}
             />
             {!application.blockId && (
               <MenuRow
                 icon="account-cancel-outline"
                 tone="danger"
                 title={t('blocks.block')}
-                onPress={() => chooseModal(blockDialog)}
+                onPress={() => closeAndRun(blockDialog.open)}
               />
             )}
           </MenuGroup>

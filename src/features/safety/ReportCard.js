@@ -20,8 +20,8 @@ export const ReportCard = memo(function ReportCard({ report, onDecide }) {
   const isOnline = useIsOnline();
   const { formatDateTime, joinParts } = useFormatters();
   const { listing, comment, content, reporterCount, reportedUserName } = report;
-  return (
-    <Card className="gap-2.5 p-3.5">
+  const details = (
+    <>
       <View className="gap-0.5">
         <Text role="heading" variant="label">
           {t(`reports.reasons.${report.reason}`)}
@@ -42,12 +42,6 @@ export const ReportCard = memo(function ReportCard({ report, onDecide }) {
         />
       )}
       {comment && <QuotedText label={t('reports.reporterComment')} text={comment} />}
-      {listing && (
-        <ListingSummaryRow
-          listing={listing}
-          onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
-        />
-      )}
       {content && <QuotedText label={t(`reports.content.${report.subjectType}`)} text={content} />}
       {report.findings.map(({ signal }) => (
         <SignalRow key={signal} title={t(`signals.names.${signal}`)} />
@@ -65,6 +59,14 @@ export const ReportCard = memo(function ReportCard({ report, onDecide }) {
           />
         ))}
       </View>
-    </Card>
+    </>
+  );
+  if (!listing) return <Card className="gap-2 p-3.5">{details}</Card>;
+  return (
+    <ListingSummaryRow
+      listing={listing}
+      footer={details}
+      onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
+    />
   );
 });

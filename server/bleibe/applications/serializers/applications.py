@@ -6,6 +6,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from bleibe.accounts.models import Block
+from bleibe.accounts.restrictions import can_contact
 from bleibe.applications.models import (
     Application,
     ApplicationStatus,
@@ -16,6 +17,7 @@ from bleibe.applications.models import (
 from bleibe.applications.selectors import GROUP_BY_STATUS, StatusGroup
 from bleibe.applications.serializers.viewings import ViewingSerializer
 from bleibe.applications.state_machine import (
+    CONTACT_ACTIONS,
     ApplicationAction,
     ApplicationRole,
     get_allowed_actions,
@@ -154,6 +156,17 @@ class ApplicationSerializer(ApplicationCardSerializer):
 
     def get_is_listing_available(self, application: Application) -> bool:
         return application.listing is not None and application.listing.is_available
+
+    @extend_schema_field(
+        serializers.ListField(child=serializers.ChoiceField(ApplicationAction.choices))
+    )
+    def get_allowed_actions(self, application: Application) -> list[ApplicationAction]:
+        # The rows of a list leave out this check, which takes a query.
+        actions = super().get_allowed_actions(application)
+        recipient_id = application.get_other_party_id(self.user_id)
+        if can_contact(sender=self.context["request"].user, recipient_id=recipient_id):
+            return actions
+        return [action for action in actions if action not in CONTACT_ACTIONS]
 
     def get_is_listing_taken_down(self, application: Application) -> bool:
         return application.listing is not None and application.listing.taken_down_at is not None

@@ -9,16 +9,16 @@ from bleibe.accounts.models import User
 from bleibe.accounts.restrictions import can_contact, list_contactable_users, require_contact
 from bleibe.applications.errors import InvalidApplicationStatusError
 from bleibe.applications.events import publish_status_event
-from bleibe.applications.mail import queue_status_mail
+from bleibe.applications.mail import queue_status_mails
 from bleibe.applications.models import Application, ApplicationStatus, StatusChange
-from bleibe.applications.notifications import notify_status_change
+from bleibe.applications.notifications import notify_status_changes
 from bleibe.applications.state_machine import (
+    CONTACT_ACTIONS,
     TRANSITION_BY_TARGET_STATUS,
     ApplicationRole,
     get_allowed_actions,
     get_role,
 )
-from bleibe.applications.threads import THREAD_STATUSES
 from bleibe.core.errors import ForbiddenError
 from bleibe.listings.models import Listing
 from bleibe.notifications.models import NotificationKind
@@ -35,7 +35,7 @@ def change_status(
         raise ForbiddenError
     if transition.action not in get_allowed_actions(application, user_id=user.pk):
         raise InvalidApplicationStatusError
-    if status in THREAD_STATUSES:
+    if transition.action in CONTACT_ACTIONS:
         require_contact(sender=user, recipient_id=application.seeker_id)
     # A block does not prevent a decline, but a note is a message.
     if lister_note and not can_contact(sender=user, recipient_id=application.seeker_id):
@@ -118,6 +118,6 @@ def apply_status(
     for change in changes:
         change.application.status = status
         publish_status_event(change.application)
-        notify_status_change(change)
-        queue_status_mail(change)
+    notify_status_changes(changes)
+    queue_status_mails(changes)
     return application_ids

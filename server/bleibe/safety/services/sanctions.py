@@ -10,11 +10,12 @@ from bleibe.applications.services.closing import decline_open_applications
 from bleibe.applications.services.status_changes import apply_status, end_document_access
 from bleibe.listings.models import Listing, ListingState
 from bleibe.listings.services.lifecycle import mark_listing_rejected, take_down_listing
-from bleibe.notifications.models import NotificationKind
-from bleibe.notifications.services import create_notifications
+from bleibe.notifications.models import Notification, NotificationKind
+from bleibe.notifications.services import create_notifications, store_notifications
+from bleibe.outbox.services import queue_mails
 from bleibe.realtime.events import publish_event
 from bleibe.safety.models import SanctionKind
-from bleibe.safety.services.mail import queue_safety_mail
+from bleibe.safety.services.mail import build_safety_mail, queue_safety_mail
 
 
 @transaction.atomic
@@ -72,12 +73,25 @@ def _withdraw_listing(listing: Listing, reason: str) -> None:
         for application in applications.select_related("seeker", "listing_snapshot").order_by("pk")
         if application.seeker
     }
-    for seeker, application in latest_by_seeker.items():
-        address = application.listing_snapshot.address
-        queue_safety_mail(user=seeker, key_prefix="takedown_warning", address=address)
-        create_notifications(
-            user_ids=[seeker.pk],
-            kind=NotificationKind.TAKEDOWN_WARNING,
-            application_id=application.pk,
-        )
+    queue_mails(
+        [
+            build_safety_mail(
+                user=seeker,
+                key_prefix="takedown_warning",
+                address=application.listing_snapshot.address,
+            )
+            for seeker, application in latest_by_seeker.items()
+        ]
+    )
+    store_notifications(
+        [
+            Notification(
+                user_id=seeker.pk,
+                kind=NotificationKind.TAKEDOWN_WARNING,
+                application_id=application.pk,
+            )
+            for seeker, application in latest_by_seeker.items()
+        ]
+    )
+    for application in latest_by_seeker.values():
         publish_status_event(application)

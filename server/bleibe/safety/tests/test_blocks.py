@@ -41,6 +41,12 @@ def test_lister_cannot_invite_or_accept(application, block, lister_client, statu
     assert get_refusal(response) == UNAVAILABLE
 
 
+def test_lister_is_offered_no_invitation_or_acceptance(application, block, lister_client):
+    body = lister_client.get(f"/applications/{application.pk}").json()
+
+    assert body["allowedActions"] == ["view", "decline"]
+
+
 def test_decline_arrives_without_its_note(application, block, lister_client):
     response = lister_client.patch(
         f"/applications/{application.pk}", {"status": "declined", "listerNote": "Nein."}
