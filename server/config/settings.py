@@ -88,7 +88,10 @@ else:
             "ENGINE": "django.db.backends.sqlite3",
             "NAME": DATA_DIRECTORY / "bleibe.sqlite3",
             "OPTIONS": {
-                "init_command": "PRAGMA journal_mode=WAL; PRAGMA synchronous=FULL;",
+                # Without `analysis_limit`, ANALYZE holds the write lock while it reads every index.
+                "init_command": (
+                    "PRAGMA journal_mode=WAL; PRAGMA synchronous=FULL; PRAGMA analysis_limit=1000;"
+                ),
                 # A deferred transaction that starts to write fails without waiting for the lock.
                 "transaction_mode": "IMMEDIATE",
                 "timeout": 20,
@@ -162,6 +165,8 @@ THROTTLE_RATES = {
     "change_viewing": "200/hour",
     "create_translation": "120/hour",
     "upload_media": "300/hour",
+    "download_document": "1000/hour",
+    "submit_listing": "200/hour",
     "create_report": "20/hour",
     "export_account": "3/hour",
 }
@@ -242,6 +247,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "bleibe.alerts.tasks.queue_alert_mails",
         "schedule": timedelta(minutes=1),
     },
+    "resume-pending-alerts": {
+        "task": "bleibe.alerts.tasks.resume_pending_alerts",
+        "schedule": timedelta(minutes=1),
+    },
     "send-queued-mail": {
         "task": "bleibe.outbox.tasks.send_queued_mail",
         "schedule": timedelta(seconds=10),
@@ -261,6 +270,11 @@ CELERY_BEAT_SCHEDULE = {
     "recompute-city-stats": {
         "task": "bleibe.listings.tasks.recompute_city_stats",
         "schedule": crontab(hour=2, minute=30),
+    },
+    # Hourly, so that a new database does not keep the statistics of its first rows for a day.
+    "update-planner-statistics": {
+        "task": "bleibe.core.tasks.update_planner_statistics",
+        "schedule": crontab(minute=50),
     },
     "delete-expired-credentials": {
         "task": "bleibe.accounts.tasks.delete_expired_credentials",

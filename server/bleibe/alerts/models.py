@@ -58,3 +58,10 @@ class PendingMatch(models.Model):
 
     saved_search = models.ForeignKey(SavedSearch, models.CASCADE, related_name="pending_matches")
     listing = models.ForeignKey(Listing, models.CASCADE, related_name="pending_matches")
+
+
+class PendingAlert(models.Model):
+    """A published listing that is yet to be matched. The row outlasts a crash or a lost task."""
+
+    listing = models.OneToOneField(Listing, models.CASCADE, related_name="pending_alert")
+    created_at = models.DateTimeField(default=timezone.now)

@@ -1,7 +1,7 @@
 from django.db import transaction
 
 from bleibe.accounts.models import User
-from bleibe.alerts.tasks import alert_matching_users
+from bleibe.alerts.tasks import schedule_alerts
 from bleibe.core.catalogs import load_catalog
 from bleibe.listings.errors import RevisionConflictError
 from bleibe.listings.models import Listing
@@ -21,8 +21,7 @@ def approve_listing(*, listing: Listing, moderator: User, revision: int) -> None
     mark_listing_published(listing=listing)
     _notify_owner(_record_decision(listing=listing, moderator=moderator, outcome=Outcome.APPROVED))
     if is_first_publication:
-        # `robust` logs a broker failure instead of failing an approval that has committed.
-        transaction.on_commit(lambda: alert_matching_users.delay(listing.pk), robust=True)
+        schedule_alerts(listing=listing)
 
 
 @transaction.atomic
