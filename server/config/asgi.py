@@ -13,7 +13,10 @@ from channels.routing import ProtocolTypeRouter  # noqa: E402
 from bleibe.core.body_limit import BodyLimitMiddleware  # noqa: E402
 from bleibe.geography.name_index import build_name_index  # noqa: E402
 from bleibe.realtime.routing import websocket_router  # noqa: E402
+from config.log_redaction import install_log_redaction  # noqa: E402
 from config.scheduler import handle_lifespan  # noqa: E402
+
+install_log_redaction()
 
 # Loading the city table takes about a second, which the first request must not wait for.
 build_name_index()
