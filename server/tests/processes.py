@@ -4,6 +4,10 @@ import os
 import subprocess
 import sys
 from pathlib import Path
+from urllib.parse import urlsplit
+
+from django.conf import settings
+from django.db import connection
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 COMMAND_TIMEOUT_SECONDS = 120
@@ -30,4 +34,17 @@ def run_management_command(*arguments, environment):
         text=True,
         timeout=COMMAND_TIMEOUT_SECONDS,
         check=False,
+    )
+
+
+def create_test_database_environment(data_directory, **overrides):
+    """Share the test database and key, so that factories and tokens work for the child process."""
+    database_name = connection.settings_dict["NAME"]
+    if connection.vendor == "sqlite":
+        (data_directory / "bleibe.sqlite3").symlink_to(database_name)
+    else:
+        database_url = urlsplit(os.environ["DATABASE_URL"])._replace(path=f"/{database_name}")
+        overrides["DATABASE_URL"] = database_url.geturl()
+    return create_production_environment(
+        data_directory, SECRET_KEY=settings.SECRET_KEY, **overrides
     )

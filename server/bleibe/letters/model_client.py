@@ -7,13 +7,15 @@ import asyncio
 import json
 import time
 from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from typing import Literal, TypedDict
 
 import httpx
 from asgiref.sync import async_to_sync
 from django.conf import settings
 from django.core.cache import cache
+from django.db import connection
+from redis import RedisError
 from rest_framework.serializers import CharField, ValidationError
 
 # Holds a description of the maximum length in a script that takes a token per two characters.
@@ -57,7 +59,9 @@ def reserve_model_slot() -> Iterator[float]:
     try:
         yield deadline
     finally:
-        cache.delete(slot_key)
+        # The slot expires by itself, so a Redis outage must not discard a counted letter.
+        with suppress(RedisError):
+            cache.delete(slot_key)
 
 
 def request_text_fields(
@@ -95,6 +99,9 @@ def _acquire_slot(deadline: float) -> str:
                 slot_key, value=True, timeout=remaining_seconds + SLOT_EXPIRY_MARGIN_SECONDS
             ):
                 return slot_key
+        # Otherwise a queue behind a slow model would use up PostgreSQL's connections.
+        if not connection.in_atomic_block:
+            connection.close()
         time.sleep(SLOT_POLL_INTERVAL_SECONDS)
     raise ModelTimeoutError("No model slot became free before the deadline.")
 
