@@ -1,12 +1,11 @@
-import re
 from urllib.parse import urlsplit
 
 import pytest
 from django.urls import URLResolver, get_resolver, resolve
 
+from tests.permissions.placeholders import fill_placeholders
 from tests.permissions.table import ROLES, TABLE
 
-PLACEHOLDER = re.compile(r"{(\w+)}")
 HTTP_METHODS = ("get", "post", "put", "patch", "delete")
 
 
@@ -15,19 +14,6 @@ def generate_cases():
         for role, status in zip(ROLES, statuses, strict=True):
             arguments = (request_line, body[0] if body else None, role, status)
             yield pytest.param(*arguments, id=f"{request_line} as {role}")
-
-
-def fill_placeholders(value, get_fixture):
-    match value:
-        case dict():
-            return {key: fill_placeholders(item, get_fixture) for key, item in value.items()}
-        case list():
-            return [fill_placeholders(item, get_fixture) for item in value]
-        case str() if placeholder := PLACEHOLDER.fullmatch(value):
-            return get_fixture(placeholder[1])
-        case str():
-            return PLACEHOLDER.sub(lambda placeholder: get_fixture(placeholder[1]), value)
-    return value
 
 
 def generate_routes(resolver):
