@@ -67,6 +67,8 @@ def _convert_exception(exception: Exception) -> errors.ApiError | None:
 def _get_first_error(detail: Any) -> errors.FieldError:
     """Return the first leaf of `detail`, which lists and nested serializers make a tree."""
     if isinstance(detail, exceptions.ErrorDetail):
-        return {"code": detail.code or "invalid", "message": str(detail)}
+        # A message can quote the input, and UTF-8 cannot encode a lone surrogate.
+        message = detail.encode(errors="replace").decode()
+        return {"code": detail.code or "invalid", "message": message}
     children = detail.values() if isinstance(detail, dict) else detail
     return _get_first_error(next(child for child in children if child))

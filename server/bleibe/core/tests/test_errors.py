@@ -83,3 +83,11 @@ def test_each_invalid_field_gets_one_error():
         "name": "required",
         "counts": "min_value",
     }
+
+
+def test_lone_surrogate_as_a_choice_is_a_field_error(user_client):
+    body = r'{"language": "\ud800"}'
+
+    response = user_client.patch("/account", body, content_type="application/json")
+
+    assert response.json()["fieldErrors"]["language"]["code"] == "invalid_choice"
