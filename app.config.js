@@ -53,7 +53,8 @@ module.exports = {
       { writeOnlyAccess: true, writeOnlyCalendarPermission: false, remindersPermission: false },
     ],
     ['expo-image-picker', { microphonePermission: false }],
-    ['expo-localization', { supportedLocales: Object.keys(promptsByLanguage) }],
+    // The app sets the direction on its views. `I18nManager` must not follow the phone's language.
+    ['expo-localization', { supportedLocales: Object.keys(promptsByLanguage), supportsRTL: false }],
     [
       'expo-location',
       {

@@ -6,6 +6,8 @@ import { ToastHost } from '../components/feedback/Toast';
 import { selectIsSignedIn } from '../features/session/sessionSlice';
 import { getLanguage } from '../i18n/languages';
 import { RootNavigator } from '../navigation/RootNavigator';
+import { ErrorBoundary } from './ErrorBoundary';
+import { RenderErrorView } from './RenderErrorView';
 import { SessionTasks } from './SessionTasks';
 
 export function AppContent({ onReady }) {
@@ -13,8 +15,10 @@ export function AppContent({ onReady }) {
   const isSignedIn = useSelector(selectIsSignedIn);
   return (
     <DirectionView direction={getLanguage(i18n.language).direction} className="flex-1">
-      <RootNavigator onReady={onReady} />
-      {isSignedIn && <SessionTasks />}
+      <ErrorBoundary FallbackComponent={RenderErrorView}>
+        <RootNavigator onReady={onReady} />
+        {isSignedIn && <SessionTasks />}
+      </ErrorBoundary>
       <ToastHost />
     </DirectionView>
   );

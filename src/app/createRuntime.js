@@ -27,7 +27,8 @@ export async function createRuntime(services) {
   });
   Object.assign(dependencies, { i18n, queryClient, api });
 
-  await store.dispatch(restoreSession());
+  // The keychain can refuse a read. The app then starts signed out instead of staying on the splash.
+  await store.dispatch(restoreSession()).catch(console.warn);
   if (selectToken(store.getState())) {
     // An unreadable cache is discarded by the library, and the app starts with an empty one.
     await persistQueryClientRestore({ queryClient, ...persistOptions }).catch(console.warn);

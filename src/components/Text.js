@@ -13,6 +13,9 @@ const DEFAULT_WEIGHTS = {
   tab: 'medium',
 };
 
+// A phone clips text at its last line's box, and Rubik's bold Arabic letters need this much.
+const ARABIC_LINE_HEIGHT_RATIO = 1.55;
+
 export const MAX_FONT_SIZE_MULTIPLIER = 2;
 
 /**
@@ -22,11 +25,14 @@ export const MAX_FONT_SIZE_MULTIPLIER = 2;
  * @param {keyof typeof colors} [props.color]
  */
 export function Text({ variant = 'body', weight, color = 'text', style, ...textProps }) {
+  const direction = useDirection();
+  const { fontSize, lineHeight } = typeScale[variant];
   const textStyle = {
-    ...typeScale[variant],
+    fontSize,
+    lineHeight: direction === 'rtl' ? Math.ceil(fontSize * ARABIC_LINE_HEIGHT_RATIO) : lineHeight,
     fontFamily: fontFamilies[weight ?? DEFAULT_WEIGHTS[variant]],
     color: colors[color],
-    writingDirection: useDirection(),
+    writingDirection: direction,
   };
   return (
     <NativeText

@@ -2,6 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 
+import { CURRENCY_SYMBOLS } from '../constants/countries';
+import { convertToAsciiDigits } from '../utils/parsers';
 import { isolateText, markDirection } from './bidi';
 import { getLanguage } from './languages';
 
@@ -13,9 +15,15 @@ const BYTES_PER_MEGABYTE = 1000 * 1000;
 const intlFormatters = new Map();
 
 function getIntlFormatter(type, locale, options) {
-  const key = JSON.stringify([type, locale, options]);
+  // A date formatter keeps the time zone in which it was created, and phones travel.
+  const key = JSON.stringify([type, locale, options, new Date().getTimezoneOffset()]);
   if (!intlFormatters.has(key)) intlFormatters.set(key, new Intl[type](locale, options));
   return intlFormatters.get(key);
+}
+
+/** Hermes on iOS ignores a locale's `nu-latn` in numbers, and writes Persian ones as ۱٬۲۰۰٫۵. */
+function convertToLatinNumber(text) {
+  return convertToAsciiDigits(text).replace(/٬/g, ',').replace('٫', '.');
 }
 
 /** Date arguments are ISO strings. A date without a time is a local day in every time zone. */
@@ -23,21 +31,27 @@ export function createFormatters(languageCode, t) {
   const { locale, direction } = getLanguage(languageCode);
 
   function formatNumber(value, options = { maximumFractionDigits: 2 }) {
-    return getIntlFormatter('NumberFormat', locale, options).format(value);
+    return convertToLatinNumber(getIntlFormatter('NumberFormat', locale, options).format(value));
   }
 
   /** Shows cents only when the amount has some, unless `fractionDigitCount` is given. */
   function formatMoney(amount, currency, fractionDigitCount = Number.isInteger(amount) ? 0 : 2) {
-    return formatNumber(amount, {
+    const text = formatNumber(amount, {
       style: 'currency',
       currency,
       minimumFractionDigits: fractionDigitCount,
       maximumFractionDigits: fractionDigitCount,
     });
+    // Ukrainian and Romanian write "EUR", and Hermes ignores `currencyDisplay: 'narrowSymbol'`.
+    return text.replace(currency, CURRENCY_SYMBOLS[currency] ?? currency);
   }
 
   function formatArea(areaM2) {
     return t('units.area', { value: formatNumber(areaM2) });
+  }
+
+  function formatDistance(distanceKm) {
+    return t('units.kilometers', { value: formatNumber(distanceKm, { maximumFractionDigits: 1 }) });
   }
 
   function formatFileSize(sizeBytes) {
@@ -88,6 +102,7 @@ export function createFormatters(languageCode, t) {
     formatNumber,
     formatMoney,
     formatArea,
+    formatDistance,
     formatFileSize,
     formatDate,
     formatTime,

@@ -1,21 +1,47 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { use, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { ScrollToViewContext } from '../hooks/useScrollToView';
 import { colors } from '../styles/tokens';
 import { PickerActions } from './PickerActions';
 
-/** Shows a calendar or time wheel inline, because iOS cannot open a modal beside an open sheet. */
+// Keeps the field above the picker in sight.
+const FIELD_CLEARANCE = 88;
+
+/**
+ * Shows a calendar or time wheel inline, because iOS cannot open a modal beside an open sheet. The
+ * form stays usable meanwhile, so `onChange` reports each selection before it is confirmed.
+ */
 export function DatePicker({ isVisible, ...pickerProps }) {
   return isVisible ? <InlinePicker {...pickerProps} /> : null;
 }
 
-function InlinePicker({ mode = 'date', value, minimumDate, locale, onConfirm, ...actionProps }) {
+function InlinePicker({
+  mode = 'date',
+  value,
+  minimumDate,
+  locale,
+  onChange,
+  onConfirm,
+  ...actionProps
+}) {
   // The native picker displays `minimumDate` for an earlier value, but reports no change.
   const [selectedDate, setSelectedDate] = useState(value < minimumDate ? minimumDate : value);
+  const viewRef = useRef(null);
+  const scrollToView = use(ScrollToViewContext);
+
+  function selectDate(_event, date) {
+    setSelectedDate(date);
+    onChange(date);
+  }
 
   return (
-    <View className="items-center">
+    <View
+      ref={viewRef}
+      onLayout={() => scrollToView?.(viewRef.current, FIELD_CLEARANCE)}
+      className="items-center"
+    >
       <DateTimePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
@@ -25,7 +51,7 @@ function InlinePicker({ mode = 'date', value, minimumDate, locale, onConfirm, ..
         locale={`${locale}@calendar=gregorian`}
         accentColor={colors.action}
         themeVariant="light"
-        onValueChange={(_event, date) => setSelectedDate(date)}
+        onValueChange={selectDate}
       />
       <PickerActions {...actionProps} onConfirm={() => onConfirm(selectedDate)} />
     </View>

@@ -17,20 +17,20 @@ const HALF_FRACTION = /\s*(?:½|1\/2)/;
 const GROUPED_NUMBER = /^([1-9]\d{0,2}([.,' ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{0,2}))?$/;
 const UNGROUPED_NUMBER = /^(\d+)()(?:[.,](\d{0,2}))?$/;
 
+export function convertToAsciiDigits(text) {
+  // Both digit blocks start at a code point that is a multiple of 16.
+  return text.replace(NON_ASCII_DIGIT, (digit) => String(digit.codePointAt(0) % 16));
+}
+
 /** Returns trimmed, lower-case text with ASCII digits, separators and spaces. */
 function normalizeText(text) {
-  return (
-    text
-      .normalize('NFKC')
-      .replace(INVISIBLE_CHARACTER, '')
-      // Both digit blocks start at a code point that is a multiple of 16.
-      .replace(NON_ASCII_DIGIT, (digit) => String(digit.codePointAt(0) % 16))
-      .replace(/[٫،]/g, ',')
-      .replace(/[’‘`٬]/g, "'")
-      .replace(/\s+/g, ' ')
-      .trim()
-      .toLowerCase()
-  );
+  return convertToAsciiDigits(text.normalize('NFKC'))
+    .replace(INVISIBLE_CHARACTER, '')
+    .replace(/[٫،]/g, ',')
+    .replace(/[’‘`٬]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
 }
 
 function parseNumber(normalizedText) {

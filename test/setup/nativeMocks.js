@@ -34,6 +34,17 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageCode: 'en', languageTag: 'en-GB' }]),
 }));
 
+// The preset's mock lacks `onDismiss`, which iOS calls once a modal is gone.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { default: PresetModal } = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal');
+  class Modal extends PresetModal {
+    componentDidUpdate({ visible: wasVisible }) {
+      if (wasVisible && !this.props.visible) this.props.onDismiss?.();
+    }
+  }
+  return { __esModule: true, default: Modal };
+});
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -49,3 +60,8 @@ jest.mock(
 );
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// react-native-modal uses InteractionManager, whose getter on this module is deprecated and warns.
+Object.defineProperty(require('react-native'), 'InteractionManager', {
+  value: require('react-native/Libraries/Interaction/InteractionManager').default,
+});

@@ -1,4 +1,5 @@
 import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -62,11 +63,14 @@ const toastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library's own `avoidKeyboard` works on iOS only.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
     <Toast
       config={toastConfig}
       position="bottom"
-      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + TAB_BAR_CLEARANCE}
       visibilityTime={VISIBILITY_MS}
     />
   );

@@ -1,5 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
 
@@ -45,11 +46,19 @@ export function DateField({ name, label, hint, mode = 'date', minimumDate, isCle
   const { icon, emptyKey, clearKey, toValue, toDate, formatValue } = MODES[mode];
   const { value, errorMessage, handleChange, handleBlur } = useFormField(name);
   const picker = useDisclosure();
+  const valueAtOpeningRef = useRef(null);
   const valueText = value ? formatValue(value, formatters) : t(emptyKey);
 
   function openPicker() {
+    if (picker.isVisible) return;
     Keyboard.dismiss();
+    valueAtOpeningRef.current = value;
     picker.open();
+  }
+
+  function cancelPicker() {
+    picker.close();
+    if (value !== valueAtOpeningRef.current) handleChange(valueAtOpeningRef.current);
   }
 
   function confirmDate(date) {
@@ -98,8 +107,9 @@ export function DateField({ name, label, hint, mode = 'date', minimumDate, isCle
         locale={getLanguage(i18n.language).locale}
         confirmLabel={t('common.done')}
         cancelLabel={t('common.cancel')}
+        onChange={(date) => handleChange(toValue(date))}
         onConfirm={confirmDate}
-        onCancel={picker.close}
+        onCancel={cancelPicker}
       />
     </FieldFrame>
   );

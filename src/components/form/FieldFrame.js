@@ -1,19 +1,19 @@
 import { clsx } from 'clsx';
-import { createContext, use, useEffect, useRef } from 'react';
+import { use, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
+import { ScrollToViewContext } from '../../hooks/useScrollToView';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useFormContext } from './FormProvider';
-
-/** Holds the function that scrolls a view into sight, inside a `FormLayout`. */
-export const ScrollToViewContext = createContext(null);
 
 /** The label, hint and error around a control. The form's first invalid field scrolls into view. */
 export function FieldFrame({ name, label, hint, errorMessage, className, children }) {
   const viewRef = useRef(null);
   const { failure, firstInvalidFieldName } = useFormContext();
   const scrollToView = use(ScrollToViewContext);
+  useIosAnnouncement(name === firstInvalidFieldName && errorMessage);
 
   useEffect(() => {
     if (name === firstInvalidFieldName) scrollToView?.(viewRef.current);

@@ -1,11 +1,10 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../styles/tokens';
+import { ScrollToViewContext, useScrollToView } from '../../hooks/useScrollToView';
 import { Footer } from '../layout/Footer';
-import { ScrollToViewContext } from './FieldFrame';
 import { FormProvider } from './FormProvider';
 import { SubmitError } from './SubmitButton';
 
@@ -18,15 +17,9 @@ const styles = StyleSheet.create({ scrollView: { flex: 1 } });
 export function FormLayout({ form, header, footer, children }) {
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
+  const { contentRef, scrollToView } = useScrollToView(scrollViewRef);
   const [footerHeight, setFooterHeight] = useState(0);
   const footerOverlap = Math.max(footerHeight - insets.bottom, 0);
-
-  const scrollToView = useCallback((view) => {
-    view.measureLayout(contentRef.current, (x, y) =>
-      scrollViewRef.current?.scrollTo({ y: y - spacing.gutter }),
-    );
-  }, []);
 
   return (
     <FormProvider form={form}>

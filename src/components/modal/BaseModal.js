@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -10,6 +10,8 @@ import { DirectionView, useDirection } from '../Direction';
 
 const ANIMATION_DURATION_MS = 240;
 const BACKDROP_OPACITY = 0.55;
+// `onModalHide` precedes the native dismissal, during which iOS refuses to present a modal or picker.
+const HIDDEN_EVENT_NAME = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 const PLACEMENTS = {
   bottom: { animationIn: 'slideInUp', animationOut: 'slideOutDown', justifyContent: 'flex-end' },
@@ -32,12 +34,14 @@ export function BaseModal({ isVisible, onClose, onHidden, placement, children })
   const window = useWindowDimensions();
   const duration = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
   const { justifyContent, ...animations } = PLACEMENTS[placement];
+  // A sheet extends below the home indicator, and pads its own content.
+  const paddingBottom = placement === 'center' ? insets.bottom : 0;
   return (
     <Modal
       isVisible={isVisible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      {...(onHidden && { [HIDDEN_EVENT_NAME]: onHidden })}
       {...animations}
       animationInTiming={duration}
       animationOutTiming={duration}
@@ -57,7 +61,7 @@ export function BaseModal({ isVisible, onClose, onHidden, placement, children })
         >
           <DirectionView
             direction={direction}
-            style={[styles.passThrough, { justifyContent, paddingTop: insets.top }]}
+            style={[styles.passThrough, { justifyContent, paddingTop: insets.top, paddingBottom }]}
           >
             {children}
           </DirectionView>

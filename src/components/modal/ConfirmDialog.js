@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '../Button';
 import { ErrorNotice } from '../feedback/ErrorNotice';
 import { Text } from '../Text';
 import { BaseModal } from './BaseModal';
+import { ModalScrollView } from './ModalScrollView';
 
 /** Asks before an action. The caller closes it on success, and passes `error` on failure. */
 export function ConfirmDialog({
@@ -24,8 +25,11 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   return (
     <BaseModal placement="center" isVisible={isVisible} onClose={onClose} onHidden={onHidden}>
-      <View className="m-6 shrink overflow-hidden rounded-sheet bg-surface">
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-gap p-5">
+      <View
+        onAccessibilityEscape={onClose}
+        className="m-6 shrink overflow-hidden rounded-sheet bg-surface"
+      >
+        <ModalScrollView className="gap-gap p-5">
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -45,7 +49,7 @@ export function ConfirmDialog({
               onPress={onClose}
             />
           </View>
-        </ScrollView>
+        </ModalScrollView>
       </View>
     </BaseModal>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { IconButton } from '../IconButton';
 import { Footer } from '../layout/Footer';
 import { Text } from '../Text';
 import { BaseModal } from './BaseModal';
+import { ModalScrollView } from './ModalScrollView';
 
 const DRAG_START_DISTANCE = 8;
 const DISMISS_DISTANCE = 80;
@@ -79,13 +80,13 @@ export function SheetBody({ scrollViewRef, footer, footerClassName, children }) 
   const insets = useSafeAreaInsets();
   return (
     <>
-      <ScrollView
+      <ModalScrollView
         ref={scrollViewRef}
-        keyboardShouldPersistTaps="handled"
+        className="gap-gap px-gutter pb-gutter pt-1"
         contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}
       >
-        <View className="gap-gap px-gutter pb-gutter pt-1">{children}</View>
-      </ScrollView>
+        {children}
+      </ModalScrollView>
       {footer && <Footer className={footerClassName}>{footer}</Footer>}
     </>
   );

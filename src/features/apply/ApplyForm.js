@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
@@ -14,6 +11,7 @@ import { LetterError } from '../letters/LetterError';
 import { useIsGeneratingLetter } from '../letters/letterMutations';
 import { LetterPreview } from '../letters/LetterPreview';
 import { LetterWriter } from '../letters/LetterWriter';
+import { useHasUnusedNote } from '../letters/useHasUnusedNote';
 import { useLetter } from '../letters/useLetter';
 import { ApplicantSummary } from './ApplicantSummary';
 import { useDocumentSharing } from './useDocumentSharing';
@@ -24,6 +22,7 @@ function SendControls({ listingId, sending, onSend }) {
   const { letter } = useLetter(listingId);
   const { documentsQuery, sharedIds } = useDocumentSharing(listingId);
   const isGenerating = useIsGeneratingLetter(listingId);
+  const isNoteOmitted = useHasUnusedNote(listingId) && !isGenerating;
   const isReady = Boolean(documentsQuery.data) && !isGenerating && !validateLetter(letter);
   return (
     <>
@@ -32,7 +31,8 @@ function SendControls({ listingId, sending, onSend }) {
       {isOnline && <ErrorNotice error={sending.error} />}
       <Button
         icon="send"
-        label={t('apply.send')}
+        variant={isNoteOmitted ? 'secondary' : 'primary'}
+        label={isNoteOmitted ? t('apply.sendWithoutNote') : t('apply.send')}
         isBusy={sending.isPending}
         isDisabled={!isOnline || !isReady}
         onPress={() => onSend({ letter, sharedDocIds: sharedIds })}
@@ -44,36 +44,16 @@ function SendControls({ listingId, sending, onSend }) {
 /** @param {{ sending: ReturnType<import('./applyMutations').useSendApplication> }} props */
 export function ApplyForm({ listingId, sending, onSend, onEditLetter }) {
   const navigation = useNavigation();
-  const scrollViewRef = useRef(null);
-  const noteOffsetRef = useRef(0);
-
-  // The sheet shrinks above the keyboard, and the note is the form's only input.
-  useEffect(() => {
-    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
-      scrollViewRef.current?.scrollTo({ y: noteOffsetRef.current }),
-    );
-    return () => subscription.remove();
-  }, []);
-
-  function handleNoteLayout({ nativeEvent }) {
-    noteOffsetRef.current = nativeEvent.layout.y;
-  }
-
   return (
-    <SheetBody
-      scrollViewRef={scrollViewRef}
-      footer={<SendControls listingId={listingId} sending={sending} onSend={onSend} />}
-    >
+    <SheetBody footer={<SendControls listingId={listingId} sending={sending} onSend={onSend} />}>
       <ApplicantSummary
         listingId={listingId}
         onEditProfile={() => navigation.navigate('CompleteProfile', { listingId })}
       />
-      <View onLayout={handleNoteLayout}>
-        <LetterWriter
-          listingId={listingId}
-          onQuotaExceeded={() => navigation.navigate('Paywall', { reason: 'letters' })}
-        />
-      </View>
+      <LetterWriter
+        listingId={listingId}
+        onQuotaExceeded={() => navigation.navigate('Paywall', { reason: 'letters' })}
+      />
       <LetterPreview listingId={listingId} onEdit={onEditLetter} />
     </SheetBody>
   );

@@ -59,6 +59,8 @@ export function MessageList({ applicationId, query, listRef, introduction, ...bu
     <FlatList
       ref={listRef}
       inverted
+      // Android's default, true, breaks the selection of text in rows.
+      removeClippedSubviews={false}
       data={messages}
       keyExtractor={getMessageKey}
       renderItem={({ item, index }) => (

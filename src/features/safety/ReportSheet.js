@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { CreateReportBody } from '../../api/generated/schemas';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { showToast } from '../../components/feedback/Toast';
-import { FieldFrame, ScrollToViewContext } from '../../components/form/FieldFrame';
+import { FieldFrame } from '../../components/form/FieldFrame';
 import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormProvider, useFormField } from '../../components/form/FormProvider';
 import { SubmitButton, SubmitError } from '../../components/form/SubmitButton';
@@ -16,6 +16,7 @@ import { Sheet, SheetBody } from '../../components/modal/Sheet';
 import { RadioRow } from '../../components/RadioRow';
 import { Text } from '../../components/Text';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { ScrollToViewContext } from '../../hooks/useScrollToView';
 import { useDraft } from '../drafts/useDraft';
 import { useCreateReport } from './reportMutations';
 
