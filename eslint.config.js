@@ -81,5 +81,5 @@ module.exports = defineConfig([
     // Node runs these files, so Metro does not have to inline their environment variables.
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
-  { files: JEST_FILES, languageOptions: { globals: globals.jest } },
+  { files: JEST_FILES, languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } } },
 ]);

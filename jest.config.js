@@ -19,8 +19,9 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.js'],
     testPathIgnorePatterns: ['<rootDir>/test/browser/'],
+    testEnvironment: '<rootDir>/test/setup/environment.mjs',
     resolver: 'react-native-worklets/jest/resolver',
-    moduleNameMapper: { '\\.css$': '<rootDir>/test/setup/emptyStylesheet.js' },
+    moduleNameMapper: { '\\.css$': '<rootDir>/test/setup/nativeStylesheet.js' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
       // Babel loads these two while it transforms.
@@ -34,6 +35,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/test/setup/compileStyles.js',
   // The first test of a file also transforms the modules that React Native loads lazily.
   testTimeout: 120_000,
 };

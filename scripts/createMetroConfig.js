@@ -3,6 +3,8 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const { NATIVEWIND_OPTIONS } = require('./nativeWindOptions');
+
 const repositoryRoot = path.resolve(__dirname, '..');
 
 /** Builds the Metro config of the app, or of the dev entry in the directory `projectRoot`. */
@@ -12,12 +14,7 @@ function createMetroConfig(projectRoot) {
   // The server's virtual environment and uploads are tens of thousands of files.
   config.resolver.blockList = [config.resolver.blockList, /\/server\/(\.\w+|dev\/data)\//].flat();
 
-  const styledConfig = withNativeWind(config, {
-    input: path.join(repositoryRoot, 'src/styles/global.css'),
-    configPath: path.join(repositoryRoot, 'tailwind.config.js'),
-    inlineRem: 16,
-    disableTypeScriptGeneration: true,
-  });
+  const styledConfig = withNativeWind(config, NATIVEWIND_OPTIONS);
 
   // NativeWind makes this path relative to the working directory, but compares it with paths that
   // are relative to `projectRoot`. Where they differ, it bundles no styles and reports no error.

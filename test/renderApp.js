@@ -9,14 +9,12 @@ import { createFakeApi } from './fakeApi/createFakeApi';
 import { createFakeServices } from './fakeServices';
 import { SESSION_TOKEN } from './fixtures/account';
 
-jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
-
 const TAB_NAMES = ['Search', 'Saved', 'Applications', 'MyListings', 'Profile', 'Review'];
 
 let currentApi;
 
 afterEach(() => {
-  const contractErrors = currentApi?.contractErrors.splice(0) ?? [];
+  const contractErrors = currentApi?.contractErrors?.splice(0) ?? [];
   if (contractErrors.length > 0) throw new Error(contractErrors.join('\n'));
 });
 
@@ -34,29 +32,31 @@ export async function setNetworkConnected(isConnected) {
   await act(async () => notifyListener({ isConnected }));
 }
 
+export function waitUntilAppIsReady() {
+  return waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
 async function mountApp(services) {
   onlineManager.setOnline(true);
   await render(<App services={services} />);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await waitUntilAppIsReady();
 }
 
 /**
- * Renders the whole app on the fake API and fake device services.
+ * Builds the `services` prop of `App` from the fake API and fake device services.
  *
  * @param {object} [options]
  * @param {object} [options.state] Replaces parts of the fake API's state.
  * @param {object} [options.api] A fake API whose handlers were changed before the first request.
- * @param {string} [options.route] The tab or screen to open, with `params`.
  * @param {string} [options.language] The device's language.
  */
-export async function renderApp({
+export async function prepareApp({
   state,
   api = createFakeApi(state),
   services: serviceOverrides,
-  route,
-  params,
   language = 'en',
   isSignedIn = true,
+  token = SESSION_TOKEN,
 } = {}) {
   currentApi = api;
   getLocales.mockReturnValue([{ languageCode: language }]);
@@ -66,7 +66,13 @@ export async function renderApp({
     WebSocket: api.WebSocket,
     ...serviceOverrides,
   };
-  if (isSignedIn) await services.secureStore.setItem('sessionToken', SESSION_TOKEN);
+  if (isSignedIn) await services.secureStore.setItem('sessionToken', token);
+  return { api, services };
+}
+
+/** Renders the whole app, and opens `route` with `params`. Other options go to `prepareApp`. */
+export async function renderApp({ route, params, ...options } = {}) {
+  const { api, services } = await prepareApp(options);
   await mountApp(services);
   if (route) await navigateTo(route, params);
 

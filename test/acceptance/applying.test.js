@@ -1,16 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  editLetter,
-  openApplySheet,
-  openListing,
-  pressButton,
-  sendApplication,
-} from '../applySteps';
 import { createAccount } from '../fixtures/account';
 import { GENERATED_LETTER } from '../fixtures/letters';
 import { createNewUserState } from '../fixtures/profile';
 import { navigateTo, renderApp, setNetworkConnected } from '../renderApp';
+import { editLetter, openApplySheet, openListing, sendApplication } from '../steps/apply';
+import { chooseOption, pressButton } from '../steps/controls';
 
 const NOTE_LABEL = 'Your note, in any language';
 
@@ -97,7 +92,7 @@ test('acceptance check 11: a cached listing shows the banner and disables Apply 
 test('acceptance check 12: in Arabic the layout is right-to-left and the letter German', async () => {
   await renderApp({ route: 'Profile' });
   await pressButton(/Language/);
-  await fireEvent.press(await screen.findByRole('radio', { name: 'العربية' }));
+  await chooseOption('العربية');
   await navigateTo('ListingDetail', { listingId: '1' });
 
   await pressButton(ARABIC.apply);

@@ -3,13 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { applyStatus, createApplication } from '../fixtures/applications';
 import { navigateTo, renderApp, setNetworkConnected } from '../renderApp';
-
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
-
-function waitUntilHidden(text) {
-  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
-}
+import { findButton, pressButton, waitUntilHidden } from '../steps/controls';
 
 function renderList(...applications) {
   return renderApp({ route: 'Applications', state: { applications } });

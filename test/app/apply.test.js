@@ -1,16 +1,17 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  editLetter,
-  openApplySheet,
-  openListing,
-  pressButton,
-  sendApplication,
-} from '../applySteps';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { createAccount } from '../fixtures/account';
 import { GENERATED_LETTER, STANDARD_LETTER } from '../fixtures/letters';
 import { navigateTo, setNetworkConnected } from '../renderApp';
+import {
+  editLetter,
+  generateLetter,
+  openApplySheet,
+  openListing,
+  sendApplication,
+} from '../steps/apply';
+import { pressButton } from '../steps/controls';
 
 const NOTE_LABEL = 'Your note, in any language';
 const OWN_LETTER = 'Guten Tag,\n\nmein eigenes Anschreiben.';
@@ -18,22 +19,9 @@ const OWN_LETTER = 'Guten Tag,\n\nmein eigenes Anschreiben.';
 const getSentBody = (api) => api.getRequests('createApplication').at(-1).body;
 const typeNote = (text) => fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), text);
 
-async function generateLetter() {
-  await pressButton('Write in German');
-  await screen.findByText(GENERATED_LETTER.letterDe);
-}
-
 async function closeSheet() {
   await pressButton('Close');
   await waitFor(() => expect(screen.queryByLabelText(NOTE_LABEL)).toBeNull());
-}
-
-/** Delays the replies of `operationId` until the returned function is called. */
-function holdReply(api, operationId) {
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  api.replaceHandler(operationId, (request, handler) => released.then(() => handler(request)));
-  return () => act(async () => release());
 }
 
 describe('sending', () => {
@@ -92,7 +80,7 @@ describe('sending', () => {
   test('opens again for a failure that arrives after it was closed', async () => {
     const { api } = await openApplySheet();
     api.refuse('createApplication', { status: 500, code: 'server_error' });
-    const releaseReply = holdReply(api, 'createApplication');
+    const releaseReply = api.hold('createApplication');
     await pressButton('Send application');
     await closeSheet();
 
@@ -203,6 +191,35 @@ describe('writing in German', () => {
   });
 });
 
+describe('a note', () => {
+  test('that is not in the letter is named on the send button', async () => {
+    await openApplySheet();
+
+    await typeNote('I work nearby.');
+
+    expect(screen.getByRole('button', { name: 'Send without my note' })).toBeEnabled();
+  });
+
+  test('counts as used once a letter is written from it', async () => {
+    await openApplySheet();
+    await typeNote('I work nearby. ');
+
+    await generateLetter();
+
+    expect(screen.queryByText('Your note is not in the letter yet.')).toBeNull();
+  });
+
+  test('counts as unused again after Undo', async () => {
+    await openApplySheet();
+    await typeNote('I work nearby.');
+    await generateLetter();
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Your note is not in the letter yet.')).toBeOnTheScreen();
+  });
+});
+
 describe('translation', () => {
   test('is current for an unedited letter', async () => {
     await openApplySheet();
@@ -248,7 +265,7 @@ describe('draft', () => {
 
   test('receives a letter that arrives after the sheet was closed', async () => {
     const { api } = await openApplySheet();
-    const releaseReply = holdReply(api, 'createLetter');
+    const releaseReply = api.hold('createLetter');
     await pressButton('Write in German');
     await closeSheet();
 

@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { openListing, pressButton } from '../applySteps';
 import { moveMap } from '../fakeMapView';
 import { createAccount } from '../fixtures/account';
 import { createCommutePlace } from '../fixtures/commute';
 import { renderApp, setNetworkConnected } from '../renderApp';
+import { openListing } from '../steps/apply';
+import { chooseOption, pressButton } from '../steps/controls';
 
 function createPlusState(overrides) {
   const account = createAccount({ plan: 'plus', remainingQuota: null, monthlyQuota: null });
@@ -12,7 +13,6 @@ function createPlusState(overrides) {
 }
 
 const openPlaces = (state) => renderApp({ route: 'CommutePlaces', state: createPlusState(state) });
-const chooseOption = (name) => fireEvent.press(screen.getByRole('radio', { name }));
 const typePostcode = (text) =>
   fireEvent.changeText(screen.getAllByLabelText('Postcode').at(-1), text);
 

@@ -2,26 +2,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createPickedFile } from '../fakeServices';
-import { pressButton } from '../profileSteps';
 import { navigateTo, renderApp, setNetworkConnected } from '../renderApp';
+import { pressButton } from '../steps/controls';
 
 const CREDIT_ROW_WITH_FILE = /Credit report.*PDF/;
 
 async function addCreditReport(source = /Choose a file/) {
   await pressButton(/Credit report/);
   await pressButton(source);
-}
-
-/** Stops the next upload at 40%. Returns the function that lets it finish. */
-function holdUpload(api) {
-  let finishUpload;
-  const finished = new Promise((resolve) => (finishUpload = resolve));
-  api.replaceHandler('createMedia', async (request, originalHandler) => {
-    request.config.onUploadProgress({ progress: 0.4 });
-    await finished;
-    return originalHandler(request);
-  });
-  return () => act(async () => finishUpload());
 }
 
 function findProgressBar() {
@@ -41,16 +29,19 @@ test('adds several files to one kind', async () => {
 
 test('shows the progress of an upload', async () => {
   const { api } = await renderApp({ route: 'Profile' });
-  holdUpload(api);
+  api.hold('createMedia');
 
   await addCreditReport();
+  await findProgressBar();
+
+  await act(() => api.getRequests('createMedia')[0].config.onUploadProgress({ progress: 0.4 }));
 
   await waitFor(async () => expect(await findProgressBar()).toHaveAccessibilityValue({ now: 40 }));
 });
 
 test('finishes an upload after its screen was closed', async () => {
   const { api } = await renderApp({ route: 'CompleteProfile', params: { listingId: '1' } });
-  const finishUpload = holdUpload(api);
+  const finishUpload = api.hold('createMedia');
   await addCreditReport();
   await findProgressBar();
 
@@ -63,7 +54,7 @@ test('finishes an upload after its screen was closed', async () => {
 
 test('aborts a cancelled upload', async () => {
   const { api } = await renderApp({ route: 'Profile' });
-  holdUpload(api);
+  api.hold('createMedia');
   await addCreditReport();
 
   await pressButton('Cancel the upload of document.pdf');

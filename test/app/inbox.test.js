@@ -1,47 +1,31 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createReceivedApplication } from '../fixtures/applications';
-import { createOwnListing } from '../fixtures/ownListings';
+import { applyStatus, createReceivedApplications } from '../fixtures/applications';
 import { createDocument } from '../fixtures/profile';
-import { navigateTo, renderApp, setNetworkConnected } from '../renderApp';
+import { navigateTo, setNetworkConnected } from '../renderApp';
+import { findButton, pressButton, pressTab } from '../steps/controls';
+import { renderApplicant, renderInbox } from '../steps/lister';
 
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
 const findNoteInput = () => screen.findByLabelText('Note (optional)');
 const getStatuses = (api) => api.state.applications.map(({ status }) => status);
 
-function createApplications(statuses) {
-  return statuses.map((status, index) =>
-    createReceivedApplication({
-      id: String(index + 1),
-      displayName: `Seeker ${index + 1}`,
-      status,
-    }),
-  );
-}
+const getInboxCursors = (api) =>
+  api.getRequests('listListingApplications').map(({ query }) => query.cursor);
 
-function renderInbox(statuses) {
-  return renderApp({
-    route: 'ListingInbox',
-    params: { listingId: '1' },
-    state: { listings: [createOwnListing()], applications: createApplications(statuses) },
-  });
-}
-
-function renderApplicant(overrides) {
-  const application = createReceivedApplication({ status: 'viewed', ...overrides });
-  return renderApp({
-    route: 'Applicant',
-    params: { applicationId: '1' },
-    state: { listings: [createOwnListing()], applications: [application] },
-  });
+/** Loads all pages of an inbox of 60 applications, by selecting all of them. */
+async function renderThreePages() {
+  const app = await renderInbox(Array(60).fill('sent'));
+  await pressButton('Select');
+  await pressButton('Select all');
+  await screen.findByText('Decline (60)');
+  return app;
 }
 
 describe('the inbox', () => {
   test('filters by status', async () => {
     await renderInbox(['sent', 'invited', 'sent']);
 
-    await fireEvent.press(await screen.findByRole('tab', { name: 'Invited 1' }));
+    await pressTab('Invited 1');
 
     expect(await findButton(/Seeker 2/)).toBeOnTheScreen();
     expect(screen.queryByText('Seeker 1')).not.toBeOnTheScreen();
@@ -50,7 +34,7 @@ describe('the inbox', () => {
   test('shows a new application on an event, without a refresh', async () => {
     const { api } = await renderInbox([]);
     await screen.findByText('No applications yet');
-    api.state.applications.push(...createApplications(['sent']));
+    api.state.applications.push(...createReceivedApplications(['sent']));
 
     await api.emitEvent({ type: 'application.new', id: '1', listingId: '1' });
 
@@ -99,6 +83,78 @@ describe('the inbox', () => {
     await pressButton('Select all');
 
     expect(await screen.findByText('Decline (299)')).toBeOnTheScreen();
+  });
+
+  test('leaves the invited applicants out of "Select all"', async () => {
+    await renderInbox(['sent', 'invited', 'viewed']);
+    await pressButton('Select');
+
+    await pressButton('Select all');
+
+    expect(await screen.findByText('Invited applicants are not selected.')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: /Seeker 2/ })).not.toBeChecked();
+  });
+
+  test('selects all invited applicants under their own filter', async () => {
+    await renderInbox(['sent', 'invited', 'invited']);
+    await pressTab('Invited 2');
+    await pressButton('Select');
+
+    await pressButton('Select all');
+
+    expect(await screen.findByText('Decline (2)')).toBeOnTheScreen();
+  });
+
+  test('warns before declining an invited applicant', async () => {
+    await renderInbox(['sent', 'invited']);
+    await fireEvent(await findButton(/Seeker 2/), 'longPress');
+
+    await pressButton('Decline (1)');
+
+    expect(
+      await screen.findByRole('alert', { name: /Already invited: 1.*Seeker 2/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('says so when "Select all" cannot load a page', async () => {
+    const { api } = await renderInbox(Array(60).fill('sent'));
+    await pressButton('Select');
+    api.refuse('listListingApplications', { status: 429, code: 'throttled' });
+
+    await pressButton('Select all');
+
+    expect(await screen.findAllByText(/Too many attempts/)).not.toEqual([]);
+    expect(screen.getByText('Decline (0)')).toBeOnTheScreen();
+  });
+
+  test('is shown again after an applicant is declined', async () => {
+    await renderInbox(['viewed']);
+    await pressButton(/Seeker 1/);
+    await pressButton('Decline');
+
+    await pressButton('Yes, decline');
+
+    expect(await screen.findByRole('tab', { name: 'Declined 1' })).toBeOnTheScreen();
+  });
+
+  test('reloads one of three loaded pages on a status event', async () => {
+    const { api } = await renderThreePages();
+    applyStatus(api.state.applications[25], { status: 'withdrawn' });
+
+    await api.emitEvent({ type: 'application.status', id: '26', status: 'withdrawn' });
+
+    expect(await screen.findByRole('tab', { name: 'Withdrawn 1' })).toBeOnTheScreen();
+    expect(screen.getByText('Decline (59)')).toBeOnTheScreen();
+    expect(getInboxCursors(api)).toEqual([null, '20', '40', '20']);
+  });
+
+  test('reloads every page when several applications change at once', async () => {
+    const { api } = await renderThreePages();
+
+    await api.emitEvent({ type: 'application.status', id: '1', status: 'declined' });
+    await api.emitEvent({ type: 'application.status', id: '60', status: 'declined' });
+
+    await waitFor(() => expect(getInboxCursors(api).slice(3)).toEqual([null, '20', '40']));
   });
 
   test('leaves the selection, not the screen, on going back', async () => {
@@ -202,6 +258,13 @@ describe('an applicant', () => {
     await setNetworkConnected(false);
 
     expect(await findButton('Accept')).toBeDisabled();
+  });
+
+  test('has no viewing proposal, and a notice, when contact is unavailable', async () => {
+    await renderApplicant({ status: 'invited', allowedActions: ['decline'] });
+
+    expect(await screen.findByText('You cannot contact this person.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Propose/ })).not.toBeOnTheScreen();
   });
 
   test('has no documents and no actions after withdrawing', async () => {

@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openListing, pressButton } from '../applySteps';
 import { createFakeApi } from '../fakeApi/createFakeApi';
+import { createAccount } from '../fixtures/account';
 import { createApplication } from '../fixtures/applications';
 import { createFairPrice } from '../fixtures/listings';
 import { createOwnListing } from '../fixtures/ownListings';
 import { renderApp, setNetworkConnected } from '../renderApp';
+import { openListing } from '../steps/apply';
+import { pressButton } from '../steps/controls';
 
 const MARKET_INSIGHTS = {
   p25: 12.9,
@@ -115,6 +117,13 @@ describe('bar', () => {
     await screen.findByRole('button', { name: 'Edit' });
 
     expect(await screen.findByRole('tab', { name: 'My Listings' })).toBeSelected();
+  });
+
+  test('replaces Apply with a notice while the account is suspended', async () => {
+    await openListing({ state: { account: createAccount({ suspensionReason: 'Betrug' }) } });
+
+    expect(await screen.findByText(/Your account is suspended/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
   });
 
   test('offers no Apply for a closed listing', async () => {

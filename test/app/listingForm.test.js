@@ -3,16 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { moveMap } from '../fakeMapView';
 import { BERLIN, VIENNA } from '../fixtures/cities';
 import { createListing } from '../fixtures/listings';
-import {
-  chooseOption,
-  fillListingForm,
-  pressButton,
-  renderListingForm,
-  renderNewListingForm,
-  typeInto,
-} from '../listerSteps';
 import { navigateTo, setNetworkConnected } from '../renderApp';
-import { waitUntilStored } from '../searchSteps';
+import { chooseOption, fillField, pressButton } from '../steps/controls';
+import { fillListingForm, renderListingForm, renderNewListingForm } from '../steps/lister';
+import { waitUntilStored } from '../steps/storage';
 
 const PURKERSDORF = { ...VIENNA, id: '2767972', name: 'Purkersdorf', localizedName: 'Purkersdorf' };
 const PLACES_OF_1140 = [
@@ -30,7 +24,7 @@ describe('address', () => {
   test('fills in the city and the district from the postcode', async () => {
     await renderNewListingForm();
 
-    await typeInto('Postcode', ' 12043 ');
+    await fillField('Postcode', ' 12043 ');
 
     expect(await screen.findByText('Berlin')).toBeOnTheScreen();
     expect(screen.getByLabelText('District (optional)')).toHaveDisplayValue('Neukölln');
@@ -39,7 +33,7 @@ describe('address', () => {
   test('lets the lister choose among the places of a postcode', async () => {
     const { api } = await renderNewListingForm({ postcodePlaces: PLACES_OF_1140 });
     await chooseOption('Austria');
-    await typeInto('Postcode', '1140');
+    await fillField('Postcode', '1140');
 
     await chooseOption('Purkersdorf');
 
@@ -48,7 +42,7 @@ describe('address', () => {
 
   test('takes a chosen city for an unknown postcode', async () => {
     const { api } = await renderNewListingForm({ postcodePlaces: [] });
-    await typeInto('Postcode', '10999');
+    await fillField('Postcode', '10999');
 
     await pressButton('Choose a city');
     await pressButton(/Berlin/);
@@ -58,7 +52,7 @@ describe('address', () => {
 
   test('checks the postcode again when the country changes', async () => {
     await renderNewListingForm();
-    await typeInto('Postcode', '1140');
+    await fillField('Postcode', '1140');
     await screen.findByText('A German postcode has 5 digits.');
 
     await chooseOption('Austria');
@@ -69,7 +63,7 @@ describe('address', () => {
   test('applies the German postcode rule again after a change back to Germany', async () => {
     await renderNewListingForm();
     await chooseOption('Austria');
-    await typeInto('Postcode', '1140');
+    await fillField('Postcode', '1140');
 
     await chooseOption('Germany');
 
@@ -92,7 +86,7 @@ describe('address', () => {
   test('drops the city and the pin of the previous postcode', async () => {
     const { api } = await renderListingForm({ isLocationExact: true });
 
-    await typeInto('Postcode', '80331');
+    await fillField('Postcode', '80331');
 
     expect(await saveDraft(api, 'updateListing')).toMatchObject({ cityId: null, lat: null });
   });
@@ -119,7 +113,7 @@ describe('typed numbers', () => {
   ])('%s typed as "%s" shows "%s"', async (label, text, expectedMessage) => {
     await renderNewListingForm();
 
-    await typeInto(label, text);
+    await fillField(label, text);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -128,14 +122,14 @@ describe('typed numbers', () => {
     await renderNewListingForm();
     await chooseOption('Switzerland');
 
-    await typeInto('Cold rent', '1’860.–');
+    await fillField('Cold rent', '1’860.–');
 
     expect(await screen.findByText(/^Read as CHF\s1,860$/)).toBeOnTheScreen();
   });
 
   test('sets the deposit to exactly three cold rents', async () => {
     await renderNewListingForm();
-    await typeInto('Cold rent', '800,01');
+    await fillField('Cold rent', '800,01');
 
     await pressButton('3 cold rents');
 
@@ -144,10 +138,10 @@ describe('typed numbers', () => {
 
   test('re-renders no other input on a keystroke', async () => {
     await renderNewListingForm();
-    await typeInto('Street and number', 'D');
+    await fillField('Street and number', 'D');
     const propsBefore = screen.getByLabelText('Cold rent').props;
 
-    await typeInto('Street and number', 'Do');
+    await fillField('Street and number', 'Do');
 
     // Each render of an input creates a new `onFocus`.
     expect(screen.getByLabelText('Cold rent').props.onFocus).toBe(propsBefore.onFocus);
@@ -207,7 +201,7 @@ describe('submitting', () => {
     await renderListingForm({ state: 'published' });
     expect(screen.getByText(/goes back to review/)).toBeOnTheScreen();
 
-    await typeInto('Cold rent', '900');
+    await fillField('Cold rent', '900');
     await pressButton('Save and send for review');
 
     expect(await screen.findByText('In review')).toBeOnTheScreen();
@@ -227,7 +221,7 @@ describe('submitting', () => {
 describe('drafts', () => {
   test('saves an incomplete draft', async () => {
     const { api } = await renderNewListingForm();
-    await typeInto('Cold rent', '1.200');
+    await fillField('Cold rent', '1.200');
 
     expect(await saveDraft(api)).toMatchObject({ coldRent: 1200, areaM2: null, photoRefs: [] });
   });
@@ -247,7 +241,7 @@ describe('drafts', () => {
 
   test('starts the next listing empty after a save', async () => {
     const { api } = await renderNewListingForm();
-    await typeInto('Cold rent', '900');
+    await fillField('Cold rent', '900');
     await saveDraft(api);
 
     await pressButton('New listing');
@@ -257,7 +251,7 @@ describe('drafts', () => {
 
   test('returns to the saved values when restored changes are discarded', async () => {
     await renderListingForm();
-    await typeInto('Cold rent', '999');
+    await fillField('Cold rent', '999');
     await navigateTo('MyListings');
     await pressButton('Continue editing');
 

@@ -1,23 +1,17 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createPickedFile } from '../fakeServices';
 import { createAccount } from '../fixtures/account';
 import { createPhotoFields } from '../fixtures/ownListings';
-import { pickPhotos, pressButton, renderListingForm } from '../listerSteps';
 import { navigateTo } from '../renderApp';
+import { pressButton } from '../steps/controls';
+import { pickPhotos, renderListingForm } from '../steps/lister';
+import { waitUntilStored } from '../steps/storage';
 
 async function savePhotoRefs(api) {
   await pressButton('Save draft');
   await screen.findByText('Draft saved.');
   return api.state.listings[0].photoRefs;
-}
-
-/** Returns the function that lets the upload finish. */
-function holdUpload(api) {
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  api.replaceHandler('createMedia', (request, handler) => released.then(() => handler(request)));
-  return () => act(async () => release());
 }
 
 test('adds several picked photos in their order', async () => {
@@ -62,7 +56,7 @@ test('puts a removed photo back on undo', async () => {
 
 test('shows the progress of an upload, and waits for it before submitting', async () => {
   const { api } = await renderListingForm();
-  holdUpload(api);
+  api.hold('createMedia');
 
   await pickPhotos();
 
@@ -84,7 +78,7 @@ test('retries a failed upload', async () => {
 
 test('keeps a photo whose upload ends after the form was left', async () => {
   const { api } = await renderListingForm(createPhotoFields(1));
-  const finishUpload = holdUpload(api);
+  const finishUpload = api.hold('createMedia');
   await pickPhotos();
   await screen.findByText('Uploading photo.jpg');
   await navigateTo('MyListings');
@@ -93,6 +87,19 @@ test('keeps a photo whose upload ends after the form was left', async () => {
   await pressButton('Continue editing');
 
   expect(await screen.findByRole('button', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
+  expect(screen.queryByText(/Photos to add again/)).toBeNull();
+});
+
+test('reports an upload that a restart has interrupted', async () => {
+  const { api, restartApp } = await renderListingForm(createPhotoFields(1));
+  api.hold('createMedia');
+  await pickPhotos();
+  await waitUntilStored(/"unfinishedUploadCount":1/);
+
+  await restartApp();
+  await navigateTo('ListingForm', { listingId: '1' });
+
+  expect(await screen.findByText(/Photos to add again: 1/)).toBeOnTheScreen();
 });
 
 test('removes a restored upload that the server has deleted, and keeps saved photos', async () => {

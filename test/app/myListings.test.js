@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../fakeApi/createFakeApi';
+import { createAccount } from '../fixtures/account';
 import { createOwnListing } from '../fixtures/ownListings';
-import { pressButton } from '../listerSteps';
 import { renderApp, setNetworkConnected } from '../renderApp';
+import { pressButton, pressTab } from '../steps/controls';
 
 function renderMyListings(...overrides) {
   const listings = overrides.map(createOwnListing);
@@ -23,6 +24,15 @@ test('offers to post a listing when there is none', async () => {
   expect(await screen.findByRole('heading', { name: 'New listing' })).toBeOnTheScreen();
 });
 
+test('offers no new listing to a suspended account', async () => {
+  const account = createAccount({ suspensionReason: 'Vorkasse verlangt.' });
+  await renderApp({ route: 'MyListings', state: { account, listings: [] } });
+  await screen.findByText('Your account is suspended');
+
+  expect(screen.getByRole('button', { name: 'New listing' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Post a listing' })).toBeNull();
+});
+
 test('shows the counts of all and of new applications', async () => {
   await renderMyListings({ applicationCount: 24, newApplicationCount: 5 });
 
@@ -32,7 +42,7 @@ test('shows the counts of all and of new applications', async () => {
 test('shows only the listings of the selected state', async () => {
   await renderMyListings({ id: '1', areaM2: 76 }, { id: '2', areaM2: 15, state: 'pending' });
 
-  await fireEvent.press(await screen.findByRole('tab', { name: 'In review 1' }));
+  await pressTab('In review 1');
 
   expect(await screen.findByText('2-room flat · 15 m²')).toBeOnTheScreen();
   expect(screen.queryByText('2-room flat · 76 m²')).toBeNull();

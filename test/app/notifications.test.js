@@ -7,7 +7,7 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import { createApplication, createReceivedApplication } from '../fixtures/applications';
 import { createNotification } from '../fixtures/notifications';
 import { renderApp, setNetworkConnected } from '../renderApp';
-import { pressButton } from '../searchSteps';
+import { pressButton } from '../steps/controls';
 
 const MATCH_EVENT = { type: 'notification.new', kind: 'listing_match' };
 const KINDS_WITH_OUTCOME = [

@@ -5,7 +5,7 @@ import { createApplication } from '../fixtures/applications';
 import { createListing } from '../fixtures/listings';
 import { STORED_STATE_V1 } from '../fixtures/storedState';
 import { navigateTo, renderApp, setNetworkConnected } from '../renderApp';
-import { waitUntilStored } from '../searchSteps';
+import { waitUntilStored } from '../steps/storage';
 
 const OFFLINE_BANNER = 'You are offline. This is what was last loaded.';
 const DESCRIPTION = 'Helle Altbauwohnung mit Balkon.';

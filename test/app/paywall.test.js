@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { unavailableBilling } from '../../src/services/unavailableBilling';
 import { createAccount } from '../fixtures/account';
 import { PLUS_FIELDS } from '../fixtures/billing';
-import { pressButton, signIn, signOut } from '../profileSteps';
 import { navigateTo, renderApp, setNetworkConnected } from '../renderApp';
-import { waitUntilStored } from '../searchSteps';
+import { chooseOption, pressButton } from '../steps/controls';
+import { signIn, signOut } from '../steps/profile';
+import { waitUntilStored } from '../steps/storage';
 
 const BUY_LABEL = 'Continue for €9.99 a month';
 const SERVER_FAILURE = { status: 503, code: 'purchases_unavailable' };
@@ -27,7 +28,7 @@ describe('the offers', () => {
   test('sell the chosen period at the price of the store', async () => {
     const { services } = await renderPaywall();
 
-    await fireEvent.press(await screen.findByRole('radio', { name: /Yearly.*€0.96 a week/ }));
+    await chooseOption(/Yearly.*€0.96 a week/);
     await pressButton('Continue for €49.99 a year');
     await screen.findByText('Welcome to Plus');
 

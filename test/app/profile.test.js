@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { createAccount } from '../fixtures/account';
 import { createDocument, createNewUserState, createProfile } from '../fixtures/profile';
-import { fillField, pressButton, saveWorkField, signOut } from '../profileSteps';
 import { navigateTo, renderApp } from '../renderApp';
-import { readDeviceStorage, waitUntilStored } from '../searchSteps';
+import { chooseOption, fillField, pickDateValue, pressButton } from '../steps/controls';
+import { saveWorkField, signOut } from '../steps/profile';
+import { readDeviceStorage, waitUntilStored } from '../steps/storage';
 
 async function saveFirstForm() {
   await fillField('Full name', 'Olena Kovalenko');
@@ -16,8 +17,7 @@ async function saveFirstForm() {
 
 async function saveHousehold() {
   await pressButton('Adults, including you: one more');
-  await pressButton('Earliest move-in date');
-  await fireEvent.changeText(screen.getByTestId('date-picker'), '2099-03-01');
+  await pickDateValue('Earliest move-in date', '2099-03-01');
   await pressButton('Save');
 }
 
@@ -130,7 +130,7 @@ describe('the account', () => {
     const { api } = await renderApp({ route: 'Profile' });
 
     await pressButton(/Language/);
-    await fireEvent.press(await screen.findByRole('radio', { name: 'Deutsch' }));
+    await chooseOption('Deutsch');
 
     await waitFor(() => expect(api.state.account.language).toBe('de'));
     expect(screen.getByText('Wählen Sie Ihre Sprache')).toBeOnTheScreen();

@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createAccount } from '../fixtures/account';
-import { fillField, pressButton, saveWorkField, signIn, signOut } from '../profileSteps';
 import { navigateTo, renderApp, setNetworkConnected } from '../renderApp';
-import { readDeviceStorage, waitUntilStored } from '../searchSteps';
+import { fillField, pressButton } from '../steps/controls';
+import { saveWorkField, signIn, signOut } from '../steps/profile';
+import { readDeviceStorage, waitUntilStored } from '../steps/storage';
 
 const PENDING_ROW_TEXT = 'Midwife · €3,300 net · Waiting to be sent';
 const SERVER_FAILURE = { status: 500, code: 'server_error' };
@@ -36,12 +37,9 @@ function recordOperations(api, operationIds) {
   return calledIds;
 }
 
-async function sendApplication() {
+async function applyToListing() {
   await navigateTo('ListingDetail', { listingId: '1' });
   await pressButton('Apply');
-  await waitFor(() =>
-    expect(screen.getByRole('button', { name: 'Send application' })).toBeEnabled(),
-  );
   await pressButton('Send application');
 }
 
@@ -97,7 +95,7 @@ describe('an edit that the server failed to store', () => {
     restoreHandler();
     const calledIds = recordOperations(api, ['updateProfile', 'createApplication']);
 
-    await sendApplication();
+    await applyToListing();
     await screen.findByText('Application sent');
 
     expect(calledIds).toEqual(['updateProfile', 'createApplication']);
@@ -106,7 +104,7 @@ describe('an edit that the server failed to store', () => {
   test('holds back an application while it keeps failing', async () => {
     const { api } = await editWithServerFailure();
 
-    await sendApplication();
+    await applyToListing();
 
     expect(await screen.findByText(/went wrong on our side/)).toBeOnTheScreen();
     expect(api.getRequests('createApplication')).toEqual([]);
@@ -152,7 +150,7 @@ describe('a queued edit that the server refuses', () => {
   test('holds back an application', async () => {
     const { api } = await queueRefusedName();
 
-    await sendApplication();
+    await applyToListing();
 
     expect(await screen.findByText(/Correct or discard it in your profile/)).toBeOnTheScreen();
     expect(api.getRequests('createApplication')).toEqual([]);

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createOwnListing, createPendingListing } from '../fixtures/ownListings';
-import { pressButton, renderReviewQueue, typeInto } from '../listerSteps';
 import { navigateTo, renderApp, setNetworkConnected } from '../renderApp';
+import { fillField, pressButton } from '../steps/controls';
+import { renderReviewQueue } from '../steps/lister';
 
 async function openPendingListing() {
   const app = await renderReviewQueue([createPendingListing()]);
@@ -17,6 +18,16 @@ test('has no Review tab for a user who is not a moderator', async () => {
   await screen.findByText('Test Seeker');
 
   expect(screen.queryByRole('tab', { name: 'Review' })).toBeNull();
+});
+
+test('shows a submission in the queue without a refresh', async () => {
+  const { api } = await renderReviewQueue([createPendingListing()]);
+  await screen.findByRole('button', { name: /2-room flat/ });
+
+  api.state.listings.push(createPendingListing({ id: '10', rooms: 3 }));
+  await api.emitEvent({ type: 'moderation.queue' });
+
+  expect(await screen.findByRole('button', { name: /3-room flat/ })).toBeOnTheScreen();
 });
 
 test('shows the street, the description and the checks of a listing', async () => {
@@ -87,7 +98,7 @@ test('keeps the typed reason when the rejection fails', async () => {
   const { api } = await openPendingListing();
   api.refuse('rejectListing', { status: 500, code: 'server_error' });
   await pressButton('Reject');
-  await typeInto('Reason', 'Wrong photos.');
+  await fillField('Reason', 'Wrong photos.');
 
   await pressButton('Reject listing');
 

@@ -6,8 +6,8 @@ import { createApplication, createReceivedApplication } from '../fixtures/applic
 import { createOwnListing } from '../fixtures/ownListings';
 import { createMessage } from '../fixtures/replies';
 import { createBlock } from '../fixtures/safety';
-import { chooseOption, pressButton, typeInto } from '../listerSteps';
 import { renderApp, setNetworkConnected } from '../renderApp';
+import { chooseOption, fillField, pressButton } from '../steps/controls';
 
 const COMMENT_LABEL = 'What happened? (any language)';
 const THANKS = 'Thank you. We will tell you the outcome.';
@@ -39,7 +39,7 @@ describe('reporting', () => {
   test('sends the reason and the comment about a listing', async () => {
     const { api } = await openListingReport();
 
-    await typeInto(COMMENT_LABEL, 'Он просит деньги.');
+    await fillField(COMMENT_LABEL, 'Он просит деньги.');
     await sendScamReport();
 
     await screen.findByText(THANKS);
@@ -60,7 +60,7 @@ describe('reporting', () => {
   test('shows a refusal, and keeps the comment when the sheet is reopened', async () => {
     const { api } = await openListingReport();
     api.refuse('createReport', { status: 429, code: 'throttled' });
-    await typeInto(COMMENT_LABEL, 'He wants money.');
+    await fillField(COMMENT_LABEL, 'He wants money.');
     await sendScamReport();
     await screen.findByText(/Too many attempts/);
 

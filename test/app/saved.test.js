@@ -1,26 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { Refusal } from '../fakeApi/responses';
 import { createListing } from '../fixtures/listings';
 import { navigateTo, renderApp, setNetworkConnected } from '../renderApp';
-import { pressButton } from '../searchSteps';
+import { pressButton } from '../steps/controls';
 
 function renderSaved(overrides) {
   const listings = [createListing({ isSaved: true, ...overrides })];
   return renderApp({ state: { listings }, route: 'Saved' });
 }
 
-/** Leaves requests of `operationId` pending until the returned `resolve` or `reject` is called. */
-function holdOperation(api, operationId) {
-  const controls = {};
-  const gate = new Promise((resolve, reject) => Object.assign(controls, { resolve, reject }));
-  api.replaceHandler(operationId, (request, handle) => gate.then(() => handle(request)));
-  return controls;
-}
-
 test('fills the heart before the server answers', async () => {
   const { api } = await renderApp();
-  holdOperation(api, 'saveListing');
+  api.hold('saveListing');
 
   await pressButton('Save');
 
@@ -30,7 +21,7 @@ test('fills the heart before the server answers', async () => {
 test('lists a listing as saved before the server answers', async () => {
   const { api } = await renderApp({ route: 'Saved' });
   await screen.findByText('Nothing saved yet');
-  holdOperation(api, 'saveListing');
+  api.hold('saveListing');
   await navigateTo('Search');
 
   await pressButton('Save');
@@ -41,11 +32,12 @@ test('lists a listing as saved before the server answers', async () => {
 
 test('empties the heart and names the cause when saving is refused', async () => {
   const { api } = await renderApp();
-  const request = holdOperation(api, 'saveListing');
+  api.refuse('saveListing', { status: 409, code: 'saved_listing_limit_reached' });
+  const releaseRequests = api.hold('saveListing');
   await pressButton('Save');
   await screen.findByRole('button', { name: 'Remove from saved' });
 
-  request.reject(new Refusal(409, 'saved_listing_limit_reached'));
+  await releaseRequests();
 
   expect(await screen.findByText(/Your saved list is full/)).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
@@ -53,11 +45,11 @@ test('empties the heart and names the cause when saving is refused', async () =>
 
 test('leaves the server in the state of the last of two quick taps', async () => {
   const { api } = await renderApp();
-  const request = holdOperation(api, 'saveListing');
+  const releaseRequests = api.hold('saveListing');
   await pressButton('Save');
   await pressButton('Remove from saved');
 
-  request.resolve();
+  await releaseRequests();
 
   await waitFor(() => expect(api.getRequests('unsaveListing')).toHaveLength(1));
   await screen.findByRole('button', { name: 'Save' });

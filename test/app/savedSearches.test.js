@@ -4,7 +4,8 @@ import en from '../../src/i18n/locales/en.json';
 import { BERLIN, VIENNA } from '../fixtures/cities';
 import { createSavedSearch } from '../fixtures/savedSearches';
 import { navigateTo, renderApp, setNetworkConnected } from '../renderApp';
-import { expectLastQuery, pressButton } from '../searchSteps';
+import { chooseOption, pressButton } from '../steps/controls';
+import { expectLastQuery } from '../steps/search';
 
 function createViennaSearch() {
   return createSavedSearch({
@@ -22,7 +23,7 @@ async function toggleRegistration() {
 
 async function openSavedSearches() {
   await navigateTo('Saved');
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Searches' }));
+  await chooseOption('Searches');
 }
 
 async function renderSavedSearches(savedSearches = [createViennaSearch()]) {
@@ -70,9 +71,7 @@ describe('saving a search', () => {
     await pressButton('Save search');
     await screen.findByText(/We never store your location/);
 
-    await pressButton('Pick a city');
     await pressButton(/Germany/);
-    await pressButton('Save search');
 
     await screen.findByRole('button', { name: 'Search saved' });
     expect(api.getRequests('createSavedSearch').map(({ body }) => body)).toEqual([

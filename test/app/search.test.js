@@ -4,7 +4,9 @@ import { createFakeApi } from '../fakeApi/createFakeApi';
 import { VIENNA } from '../fixtures/cities';
 import { createListing } from '../fixtures/listings';
 import { renderApp, setNetworkConnected } from '../renderApp';
-import { expectLastQuery, pressButton, waitUntilStored } from '../searchSteps';
+import { chooseOption, pickDateValue, pressButton } from '../steps/controls';
+import { expectLastQuery } from '../steps/search';
+import { waitUntilStored } from '../steps/storage';
 
 const createListings = () => [
   createListing({ id: '1', district: 'Neukölln', warmRent: 1090 }),
@@ -76,7 +78,7 @@ describe('results', () => {
     const { api } = await renderSearch();
 
     await pressButton('Sort by');
-    await fireEvent.press(await screen.findByRole('radio', { name: /Lowest rent/ }));
+    await chooseOption(/Lowest rent/);
 
     await expectLastQuery(api, 'listListings', { sort: 'warmRent' });
   });
@@ -133,14 +135,13 @@ describe('filters', () => {
     const { api } = await renderSearch();
     await pressButton('Filters');
 
-    await fireEvent.press(await screen.findByRole('radio', { name: 'Austria' }));
+    await chooseOption('Austria');
     await fireEvent.press(screen.getByRole('checkbox', { name: 'Sublet' }));
     await fireEvent.press(screen.getByRole('checkbox', { name: 'Flat' }));
     await typeMaxRent('1.200');
     await fireEvent.changeText(screen.getByLabelText('Min. area'), '45,5 qm');
-    await fireEvent.press(screen.getByRole('radio', { name: '2+' }));
-    await pressButton('Move in by');
-    await fireEvent.changeText(screen.getByTestId('date-picker'), '2099-04-01');
+    await chooseOption('2+');
+    await pickDateValue('Move in by', '2099-04-01');
     await fireEvent.press(screen.getByRole('switch', { name: 'Registration possible' }));
 
     await expectLastQuery(api, 'listListings', {
@@ -203,8 +204,7 @@ describe('filters', () => {
   test('ignores a move-in date that has passed', async () => {
     const { api } = await renderSearch();
     await pressButton('Move-in');
-    await pressButton('Move in by');
-    await fireEvent.changeText(screen.getByTestId('date-picker'), '2020-04-01');
+    await pickDateValue('Move in by', '2020-04-01');
     await pressButton(/^Show/);
 
     await fireEvent.press(await screen.findByRole('checkbox', { name: 'Registration' }));
@@ -263,7 +263,7 @@ describe('city', () => {
     await chooseVienna();
     await pressButton('Filters');
 
-    await fireEvent.press(await screen.findByRole('radio', { name: 'Germany' }));
+    await chooseOption('Germany');
 
     await expectLastQuery(api, 'listListings', { country: 'DE' });
     expect(api.getRequests('listListings').at(-1).query).not.toHaveProperty('cityId');

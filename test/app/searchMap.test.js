@@ -4,7 +4,9 @@ import { createFakeApi } from '../fakeApi/createFakeApi';
 import { BERLIN } from '../fixtures/cities';
 import { createFairPrice, createListing } from '../fixtures/listings';
 import { renderApp } from '../renderApp';
-import { expectLastQuery, pressButton, readDeviceStorage, waitUntilStored } from '../searchSteps';
+import { chooseOption, pressButton } from '../steps/controls';
+import { expectLastQuery } from '../steps/search';
+import { readDeviceStorage, waitUntilStored } from '../steps/storage';
 
 async function renderResults(options) {
   const app = await renderApp(options);
@@ -52,6 +54,49 @@ describe('map', () => {
     await fireEvent(screen.getByTestId('map'), 'mapPress');
 
     await waitFor(() => expect(screen.queryByText('2-room flat · 58 m²')).toBeNull());
+  });
+
+  test('moves a selected marker above its preview card', async () => {
+    const { api } = await renderMap({ state: { listings: [createListing({ lat: 52.18 })] } });
+    const bounds = { south: 52, west: 13, north: 53, east: 14 };
+    await fireEvent(await screen.findByTestId('map'), 'boundsChange', bounds);
+
+    await pressButton('€1,090 · Fair price');
+
+    await expectLastQuery(api, 'getListingMap', { south: 51.5, west: 13, north: 52.5, east: 14 });
+  });
+
+  test('keeps the preview card when its marker joins a cluster', async () => {
+    const { api } = await renderMap();
+    await pressButton('€1,090 · Fair price');
+    const bounds = { south: 52.3, west: 13.1, north: 52.7, east: 13.7 };
+    const clusters = [{ lat: 52.5, lng: 13.4, count: 2, bounds }];
+    api.replaceHandler('getListingMap', () => ({ markers: [], clusters, totalCount: 2 }));
+
+    await fireEvent(screen.getByTestId('map'), 'boundsChange', bounds);
+    await screen.findByRole('button', { name: '2 homes' });
+
+    expect(await screen.findByText('2-room flat · 58 m²')).toBeOnTheScreen();
+  });
+
+  test('closes the preview card when a filter changes', async () => {
+    await renderMap();
+    await pressButton('€1,090 · Fair price');
+    await screen.findByText('2-room flat · 58 m²');
+
+    await fireEvent.press(screen.getByRole('checkbox', { name: 'Registration' }));
+
+    await waitFor(() => expect(screen.queryByText('2-room flat · 58 m²')).toBeNull());
+  });
+
+  test('returns to the same mounted list', async () => {
+    await renderResults();
+    const cardTitle = screen.getByText('2-room flat · 58 m²');
+    await pressButton('Map');
+
+    await pressButton('List');
+
+    expect(cardTitle).toBeOnTheScreen();
   });
 
   test('lists the listings that share a point', async () => {
@@ -116,7 +161,7 @@ describe('near me', () => {
     await pressButton('Near me');
     await pressButton('5 km');
 
-    await fireEvent.press(await screen.findByRole('radio', { name: '25 km' }));
+    await chooseOption('25 km');
     await pressButton(/^Show/);
 
     await expectLastQuery(api, 'listListings', { radiusKm: 25 });

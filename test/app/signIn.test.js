@@ -3,13 +3,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { SESSION_TOKEN, SIGN_IN_CODE } from '../fixtures/account';
 import { renderApp } from '../renderApp';
+import { chooseOption, pressButton } from '../steps/controls';
 
 async function submitEmail(email) {
   await fireEvent.changeText(await screen.findByLabelText('Email address'), email);
-  await fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressButton('Send code');
 }
 
-async function signIn(code) {
+async function submitCode(code) {
   await submitEmail('seeker@example.com');
   await fireEvent.changeText(await screen.findByLabelText('Six-digit code'), code);
 }
@@ -26,7 +27,7 @@ test.each([
 test('switches the language as soon as one is tapped', async () => {
   await renderApp({ isSignedIn: false });
 
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Deutsch' }));
+  await chooseOption('Deutsch');
 
   expect(await screen.findByText('Wählen Sie Ihre Sprache')).toBeOnTheScreen();
 });
@@ -64,7 +65,7 @@ test('keeps the typed address when mail cannot be sent', async () => {
 test('opens Search after a pasted code with a space', async () => {
   await renderApp({ isSignedIn: false, route: 'SignIn' });
 
-  await signIn('123 456');
+  await submitCode('123 456');
 
   expect(await screen.findByRole('tab', { name: 'Search' })).toBeSelected();
 });
@@ -72,7 +73,7 @@ test('opens Search after a pasted code with a space', async () => {
 test('keeps the token in secure storage', async () => {
   const { services } = await renderApp({ isSignedIn: false, route: 'SignIn' });
 
-  await signIn(SIGN_IN_CODE);
+  await submitCode(SIGN_IN_CODE);
   await screen.findByRole('tab', { name: 'Search' });
 
   expect(await services.secureStore.getItem('sessionToken')).toBe(SESSION_TOKEN);
@@ -81,7 +82,7 @@ test('keeps the token in secure storage', async () => {
 test('says that a wrong code is wrong', async () => {
   await renderApp({ isSignedIn: false, route: 'SignIn' });
 
-  await signIn('000000');
+  await submitCode('000000');
 
   expect(await screen.findByText(/That code is not right/)).toBeVisible();
 });

@@ -7,12 +7,11 @@ import { createAccount } from '../fixtures/account';
 import { createApplication, createReceivedApplication } from '../fixtures/applications';
 import { createMessage, createViewing } from '../fixtures/replies';
 import { renderApp, setNetworkConnected, navigateTo } from '../renderApp';
+import { findButton, pressButton } from '../steps/controls';
 
 const THREAD = { route: 'Thread', params: { applicationId: '1' } };
 const SERVER_ERROR = { status: 500, code: 'server_error' };
 
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
 const findInput = () => screen.findByLabelText('Message');
 const getSentTexts = (api) => api.state.messages.map(({ text }) => text);
 
@@ -34,7 +33,7 @@ async function submitText(text) {
 describe('sending', () => {
   test('shows a message before the server answers, and empties the input', async () => {
     const { api } = await renderListerThread();
-    api.replaceHandler('createMessage', () => new Promise(() => {}));
+    api.hold('createMessage');
 
     await submitText('Bis Donnerstag!');
 

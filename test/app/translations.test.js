@@ -1,15 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createAccount } from '../fixtures/account';
 import { createApplication } from '../fixtures/applications';
 import { createOwnListing } from '../fixtures/ownListings';
 import { createMessage, TRANSLATIONS } from '../fixtures/replies';
 import { renderApp } from '../renderApp';
+import { pressButton } from '../steps/controls';
 
 const GERMAN_TEXT = 'Bitte klingeln Sie im Hinterhaus.';
 const params = { applicationId: '1', listingId: '1' };
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function renderMessage(state) {
   const applications = [createApplication({ status: 'invited' })];

@@ -1,30 +1,17 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createApplication, createReceivedApplication } from '../fixtures/applications';
-import { createOwnListing } from '../fixtures/ownListings';
+import { createApplication } from '../fixtures/applications';
 import { createViewing } from '../fixtures/replies';
 import { renderApp, setNetworkConnected } from '../renderApp';
+import { findButton, pickDateValue, pressButton } from '../steps/controls';
+import { renderApplicant } from '../steps/lister';
 
 const params = { applicationId: '1' };
-
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
 
 function renderSeeker(route, viewingOverrides) {
   const viewing = createViewing(viewingOverrides);
   const applications = [createApplication({ status: 'invited', viewing })];
   return renderApp({ route, params, state: { applications } });
-}
-
-function renderApplicant(overrides) {
-  const applications = [createReceivedApplication(overrides)];
-  const state = { listings: [createOwnListing()], applications };
-  return renderApp({ route: 'Applicant', params, state });
-}
-
-async function pickValue(label, value) {
-  await pressButton(label);
-  await fireEvent.changeText(screen.getByTestId('date-picker'), value);
 }
 
 describe('the seeker', () => {
@@ -110,8 +97,8 @@ describe('the lister', () => {
   test('invites with a time', async () => {
     const { api } = await renderApplicant({ status: 'viewed' });
     await pressButton('Invite to viewing');
-    await pickValue('Viewing date (optional)', '2027-01-21');
-    await pickValue('Time', '17:30');
+    await pickDateValue('Viewing date (optional)', '2027-01-21');
+    await pickDateValue('Time', '17:30');
 
     await pressButton('Send invitation');
 
@@ -126,7 +113,7 @@ describe('the lister', () => {
   test('must add a time to a date', async () => {
     const { api } = await renderApplicant({ status: 'viewed' });
     await pressButton('Invite to viewing');
-    await pickValue('Viewing date (optional)', '2027-01-21');
+    await pickDateValue('Viewing date (optional)', '2027-01-21');
 
     await pressButton('Send invitation');
 
@@ -137,8 +124,8 @@ describe('the lister', () => {
   test('proposes another time after a decline', async () => {
     await renderApplicant({ status: 'invited', viewing: createViewing({ status: 'declined' }) });
     await pressButton('Propose another time');
-    await pickValue('Viewing date', '2027-01-23');
-    await pickValue('Time', '11:00');
+    await pickDateValue('Viewing date', '2027-01-23');
+    await pickDateValue('Time', '11:00');
 
     await pressButton('Send proposal');
 
@@ -150,8 +137,8 @@ describe('the lister', () => {
     const fieldErrors = { time: { code: 'time_in_past', message: '' } };
     api.refuse('proposeViewing', { status: 400, code: 'invalid_input', fieldErrors });
     await pressButton('Propose a time');
-    await pickValue('Viewing date', '2027-01-11');
-    await pickValue('Time', '00:01');
+    await pickDateValue('Viewing date', '2027-01-11');
+    await pickDateValue('Time', '00:01');
 
     await pressButton('Send proposal');
 

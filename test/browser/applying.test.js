@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 
+import { openTab, pressButton } from './support/controls.js';
 import { createTranslator, logins, startHarness } from './support/index.js';
 import {
   generateLetter,
   openApplySheet,
   openFirstListing,
-  pressButton,
   searchCity,
   sendApplication,
 } from './support/listingSteps.js';
@@ -77,7 +77,7 @@ test('a new user finds a home in Berlin, completes the profile and applies in Ge
   await sendApplication(page, t);
   await pressButton(page, t('common.done'));
   await pressButton(page, t('common.back'));
-  await page.getByRole('tab', { name: t('tabs.Applications') }).click();
+  await openTab(page, t, 'Applications');
 
   await page.getByRole('button', { name: /Berlin.*Sent/ }).waitFor();
   const application = await getNewestApplication(logins.newUser);

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 
+import { openTab, pressButton } from './support/controls.js';
 import { createTranslator, logins, startHarness } from './support/index.js';
-import { fillListingForm, openTab, pickListingPhotos } from './support/listerSteps.js';
-import { openApplySheet, pressButton, sendApplication } from './support/listingSteps.js';
+import { fillListingForm, pickListingPhotos } from './support/listerSteps.js';
+import { openApplySheet, sendApplication } from './support/listingSteps.js';
 import { SERVER_DIRECTORY } from './support/paths.js';
 
 const PHOTO_PATH = path.join(SERVER_DIRECTORY, 'dev/seed/photos/living_room_01.jpg');

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
+import { openTab, pressButton } from './support/controls.js';
 import { createTranslator, logins, setOffline, startHarness } from './support/index.js';
 
 const t = createTranslator('en');
@@ -14,17 +15,13 @@ after(() => harness.stop());
 
 async function openProfile(email) {
   const page = await harness.openApp({ email });
-  await page.getByRole('tab', { name: t('tabs.Profile') }).click();
+  await openTab(page, t, 'Profile');
   return page;
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
 }
 
 test('sends an edit made offline once the network returns', async () => {
   const page = await openProfile(logins.plusSeeker);
-  await pressButton(page, t('profile.work.title'));
+  await pressButton(page, t('profile.work.title'), { exact: false });
   await setOffline(page);
   await page.getByLabel(t('profile.work.income')).fill('4.200,50');
   await pressButton(page, t('common.save'));
@@ -52,7 +49,7 @@ test('deletes the account', async () => {
   const api = await harness.signIn(email);
   const page = await openProfile(email);
 
-  await pressButton(page, t('settings.deleteAccount'));
+  await pressButton(page, t('settings.deleteAccount'), { exact: false });
   await pressButton(page, t('settings.deleteConfirm'));
   await page.getByText(t('settings.accountDeleted')).waitFor();
 

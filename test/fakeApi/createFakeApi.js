@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { createFakeSocketServer } from './createFakeSocketServer';
@@ -56,12 +57,21 @@ export function createFakeApi(stateOverrides) {
     };
   }
 
+  /** Delays the replies of one operation. Returns the function that releases them. */
+  function hold(operationId) {
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    replaceHandler(operationId, (request, handler) => released.then(() => handler(request)));
+    return () => act(async () => release());
+  }
+
   return {
     ...createFakeSocketServer(),
     adapter,
     state,
     contractErrors,
     replaceHandler,
+    hold,
     refuse: (operationId, { status, code, fieldErrors }) =>
       replaceHandler(operationId, () => Promise.reject(new Refusal(status, code, fieldErrors))),
     getRequests: (operationId) => requests.filter((request) => request.operationId === operationId),

@@ -1,10 +1,11 @@
+import { openTab } from '../browser/support/controls.js';
 import { failRequests, holdRequests, logins, setOffline } from '../browser/support/index.js';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getBell = (page, t) => page.getByRole('button', { name: t('notifications.title') });
 
 async function openSavedSearches(page, t) {
-  await page.getByRole('tab', { name: t('tabs.Saved') }).click();
+  await openTab(page, t, 'Saved');
   await page.getByRole('radio', { name: t('saved.sections.searches') }).click();
 }
 

@@ -1,8 +1,9 @@
+import { openTab } from '../browser/support/controls.js';
 import { failRequests, holdRequests, logins, setOffline } from '../browser/support/index.js';
 
-async function openTab({ openApp, t }, options) {
+async function openApplicationList({ openApp, t }, options) {
   const page = await openApp({ email: logins.seeker, ...options });
-  await page.getByRole('tab', { name: t('tabs.Applications') }).click();
+  await openTab(page, t, 'Applications');
   return page;
 }
 
@@ -16,7 +17,7 @@ async function openApplication({ page, t, status }) {
 
 export async function applicationFilled(context) {
   const { capture, t } = context;
-  const page = await openTab(context);
+  const page = await openApplicationList(context);
   await page.getByText(t('applications.status.invited')).first().waitFor();
   await capture(page, 'list');
   await openApplication({ page, t, status: 'invited' });
@@ -28,7 +29,7 @@ export async function applicationFilled(context) {
 
 export async function applicationLoading(context) {
   const { capture, t } = context;
-  const page = await openTab(context);
+  const page = await openApplicationList(context);
   await holdRequests(page, /^\/applications\/\d+$/);
   await openApplication({ page, t, status: 'declined' });
   await capture(page, 'loading');
@@ -36,7 +37,7 @@ export async function applicationLoading(context) {
 
 export async function applicationOffline(context) {
   const { capture, t } = context;
-  const page = await openTab(context);
+  const page = await openApplicationList(context);
   await page.getByText(t('applications.status.viewed')).first().waitFor();
   await setOffline(page);
   await openApplication({ page, t, status: 'viewed' });
@@ -45,25 +46,29 @@ export async function applicationOffline(context) {
 
 export async function applicationWithdrawal(context) {
   const { capture, t } = context;
-  const page = await openTab(context);
+  const page = await openApplicationList(context);
   await openApplication({ page, t, status: 'sent' });
   await page.getByRole('button', { name: t('applications.withdraw.open') }).click();
   await capture(page, 'confirmation');
 }
 
 export async function listEmpty(context) {
-  const page = await openTab(context, { email: logins.newUser });
+  const page = await openApplicationList(context, { email: logins.newUser });
   await page.getByText(context.t('applications.empty.title')).waitFor();
   await context.capture(page, 'empty');
 }
 
 export async function listError(context) {
-  const page = await openTab(context, { beforeLoad: (app) => failRequests(app, '/applications') });
+  const page = await openApplicationList(context, {
+    beforeLoad: (app) => failRequests(app, '/applications'),
+  });
   await page.getByText(context.t('common.loadFailed')).waitFor();
   await context.capture(page, 'error');
 }
 
 export async function listLoading(context) {
-  const page = await openTab(context, { beforeLoad: (app) => holdRequests(app, '/applications') });
+  const page = await openApplicationList(context, {
+    beforeLoad: (app) => holdRequests(app, '/applications'),
+  });
   await context.capture(page, 'loading');
 }

@@ -1,3 +1,4 @@
+import { pressButton } from '../browser/support/controls.js';
 import {
   failRequests,
   holdRequests,
@@ -9,7 +10,6 @@ import {
   generateLetter,
   openApplySheet,
   openFirstListing,
-  pressButton,
   sendApplication,
 } from '../browser/support/listingSteps.js';
 
@@ -45,6 +45,7 @@ export async function letterFilled(context) {
   await capture(page, 'documents');
   await documentsRow.click();
   await page.getByLabel(t('letters.note')).fill('I work ten minutes away and love the area.');
+  await capture(page, 'note');
   await generateLetter(page, t);
   await page.getByText(t('letters.germanHeading')).click();
   await page.getByLabel(t('letters.germanLetter')).pressSequentially(' ');

@@ -1,9 +1,9 @@
-import { failRequests, holdRequests, logins } from '../browser/support/index.js';
-import { pressButton } from '../browser/support/listingSteps.js';
+import { openTab, pressButton } from '../browser/support/controls.js';
+import { failRequests, holdRequests, logins, setOffline } from '../browser/support/index.js';
 
 async function openPlaces({ openApp, t }, { email = logins.plusSeeker, beforeLoad } = {}) {
   const page = await openApp({ email, beforeLoad });
-  await page.getByRole('tab', { name: t('tabs.Profile') }).click();
+  await openTab(page, t, 'Profile');
   await page.getByRole('button', { name: t('commute.title') }).click();
   return page;
 }
@@ -29,6 +29,11 @@ export async function placesFilled(context) {
   await capture(page, 'form-errors');
   await page.getByRole('radio', { name: t('commute.pin') }).click();
   await capture(page, 'form-pin');
+  await pressButton(page, t('commute.setPin'));
+  await capture(page, 'pin-picker');
+  await pressButton(page, t('map.usePosition'));
+  await setOffline(page);
+  await capture(page, 'offline');
 }
 
 export async function serverError(context) {

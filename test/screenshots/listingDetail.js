@@ -1,3 +1,4 @@
+import { pressButton } from '../browser/support/controls.js';
 import { failRequests, holdRequests, logins, setOffline } from '../browser/support/index.js';
 import { openFirstListing } from '../browser/support/listingSteps.js';
 
@@ -35,6 +36,20 @@ export async function detailFilled({ openApp, capture, t }) {
   await capture(page, 'checks');
   await page.getByText(t('listingDetail.approximateArea')).scrollIntoViewIfNeeded();
   await capture(page, 'end');
+}
+
+export async function overlays({ openApp, capture, t }) {
+  const page = await openApp({ email: logins.seeker });
+  await openFirstListing(page, t);
+  await pressButton(page, t('listingDetail.showPhoto', { number: 2 }));
+  await pressButton(page, t('listingDetail.enlargePhoto', { number: 2 }));
+  await capture(page, 'photo');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('glossary.explain', { term: 'Anmeldung' }));
+  await capture(page, 'glossary');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('map.enlarge'));
+  await capture(page, 'map');
 }
 
 export async function flagged(context) {

@@ -1,18 +1,18 @@
+import { openTab, pressButton } from '../browser/support/controls.js';
 import { failRequests, holdRequests, logins, setOffline } from '../browser/support/index.js';
 import {
-  clickButton,
   fillListingForm,
   getSamplePhotoPaths,
-  openTab,
   pickListingPhotos,
 } from '../browser/support/listerSteps.js';
 
+const LISTING_ROUTE = /^\/listings\/\d+$/;
 const PHOTO_PATHS = getSamplePhotoPaths('living_room_01', 'kitchen_01', 'bedroom_01', 'bedroom_02');
 
 async function openForm({ openApp, t }, buttonKey = 'listingForm.newTitle', options = {}) {
   const page = await openApp({ email: logins.lister, ...options });
   await openTab(page, t, 'MyListings');
-  await clickButton(page, t(buttonKey));
+  await pressButton(page, t(buttonKey));
   return page;
 }
 
@@ -34,7 +34,7 @@ export async function newFilled({ openApp, capture, t }) {
   await capture(page, 'details');
   await scrollToHeading(page, t('listingForm.checks'));
   await capture(page, 'checks');
-  await clickButton(page, lastPhotoName);
+  await pressButton(page, lastPhotoName);
   await capture(page, 'photo-order');
 }
 
@@ -44,7 +44,7 @@ export async function invalid({ openApp, capture, t }) {
   await page.getByLabel(t('listingForm.postcode')).fill('1140');
   await page.getByRole('textbox', { name: t('listingDetail.rooms') }).fill('588');
   await page.getByText(t('listingForm.severalPlaces')).waitFor();
-  await clickButton(page, t('ownListings.submit'));
+  await pressButton(page, t('ownListings.submit'));
   await capture(page, 'errors', { height: 1500 });
   await page.getByLabel(t('listingForm.postcode')).fill('9998');
   await page.getByText(t('listingForm.unknownPostcode')).waitFor();
@@ -64,11 +64,32 @@ export async function published({ openApp, capture, t }) {
   await page.getByRole('progressbar').first().waitFor();
   await scrollToHeading(page, t('listingForm.photos.title'));
   await capture(page, 'uploads');
-  await clickButton(page, t('listingForm.photos.add'));
+  await pressButton(page, t('listingForm.photos.add'));
   await capture(page, 'photo-limit');
 }
 
 export async function loading({ openApp, capture, t }) {
-  const beforeLoad = (page) => holdRequests(page, /^\/listings\/\d+$/);
+  const beforeLoad = (page) => holdRequests(page, LISTING_ROUTE);
   await capture(await openForm({ openApp, t }, 'common.edit', { beforeLoad }), 'loading');
+}
+
+export async function error({ openApp, capture, t }) {
+  const beforeLoad = (page) => failRequests(page, LISTING_ROUTE);
+  const page = await openForm({ openApp, t }, 'common.edit', { beforeLoad });
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await capture(page, 'error');
+}
+
+export async function restored({ openApp, capture, t }) {
+  const page = await openForm({ openApp, t });
+  await capture(page, 'empty');
+  await holdRequests(page, '/media');
+  await pickListingPhotos(page, t, PHOTO_PATHS);
+  await page.getByRole('progressbar').first().waitFor();
+  await capture(page, 'uploading');
+  await page.reload();
+  await openTab(page, t, 'MyListings');
+  await page.getByRole('button', { name: t('ownListings.unfinished') }).click();
+  await page.getByText(t('listingForm.photos.interrupted', { photoCount: 4 })).waitFor();
+  await capture(page, 'interrupted');
 }

@@ -1,6 +1,7 @@
 // The screens to look at in every language: `npm run screenshots -- mainScreens/ --language tr,fa`.
+import { openTab, pressButton } from '../browser/support/controls.js';
 import { logins } from '../browser/support/index.js';
-import { openApplySheet, openFirstListing, pressButton } from '../browser/support/listingSteps.js';
+import { openApplySheet, openFirstListing } from '../browser/support/listingSteps.js';
 
 export async function listing({ openApp, capture, t }) {
   const page = await openApp({ email: logins.seeker });
@@ -19,7 +20,7 @@ export async function listing({ openApp, capture, t }) {
 
 export async function profile({ openApp, capture, t }) {
   const page = await openApp({ email: logins.moderator });
-  await page.getByRole('tab', { name: t('tabs.Profile') }).click();
+  await openTab(page, t, 'Profile');
   await page.getByText(t('documents.kinds.income')).first().waitFor();
   await capture(page, 'six-tabs');
 }

@@ -1,5 +1,5 @@
+import { openTab, pressButton } from '../browser/support/controls.js';
 import { failRequests, holdRequests, logins, setOffline } from '../browser/support/index.js';
-import { clickButton, openTab } from '../browser/support/listerSteps.js';
 
 async function openMyListings({ openApp, t }, options) {
   const page = await openApp({ email: logins.lister, ...options });
@@ -15,7 +15,7 @@ export async function listFilled({ openApp, capture, t }) {
   const actionsLabel = t('ownListings.showActions', { title: '' }).replace(/[\u2068\u2069]/g, '');
   await page.getByRole('button', { name: actionsLabel }).first().click();
   await capture(page, 'actions');
-  await clickButton(page, t('ownListings.close'));
+  await pressButton(page, t('ownListings.close'));
   await page.getByText(t('ownListings.closeTitle')).waitFor();
   await capture(page, 'close');
 }

@@ -1,8 +1,9 @@
+import { openTab, pressButton } from '../browser/support/controls.js';
 import { failRequests, logins, restoreRequests } from '../browser/support/index.js';
 
 async function openPaywall({ openApp, t }, email) {
   const page = await openApp({ email });
-  await page.getByRole('tab', { name: t('tabs.Profile') }).click();
+  await openTab(page, t, 'Profile');
   await page.getByRole('button', { name: t('billing.title') }).click();
   return page;
 }

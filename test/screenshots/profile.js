@@ -1,3 +1,4 @@
+import { openTab, pressButton } from '../browser/support/controls.js';
 import { failRequests, holdRequests, logins, setOffline } from '../browser/support/index.js';
 import { openFirstListing } from '../browser/support/listingSteps.js';
 
@@ -5,18 +6,14 @@ const TEXT_FILE = { name: 'notes.pdf', mimeType: 'application/pdf', buffer: Buff
 
 async function openProfile({ openApp, t }, options) {
   const page = await openApp(options);
-  await page.getByRole('tab', { name: t('tabs.Profile') }).click();
+  await openTab(page, t, 'Profile');
   return page;
 }
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
-
 async function pickFile(page, t, kind) {
-  await pressButton(page, t(`documents.kinds.${kind}`));
+  await pressButton(page, t(`documents.kinds.${kind}`), { exact: false });
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, t('uploads.sources.files'));
+  await pressButton(page, t('uploads.sources.files'), { exact: false });
   await (await fileChooser).setFiles(TEXT_FILE);
 }
 
@@ -25,10 +22,10 @@ export async function completeFilled(context) {
   const page = await openProfile(context, { email: logins.seeker });
   await page.getByText(t('profile.ready')).waitFor();
   await capture(page, 'profile', { height: 1100 });
-  await pressButton(page, t('documents.kinds.income'));
+  await pressButton(page, t('documents.kinds.income'), { exact: false });
   await capture(page, 'documents');
   await pressButton(page, t('common.close'));
-  await pressButton(page, t('settings.deleteAccount'));
+  await pressButton(page, t('settings.deleteAccount'), { exact: false });
   await capture(page, 'delete-account');
 }
 
@@ -37,7 +34,7 @@ export async function newUserFilled(context) {
   const page = await openProfile(context, { email: `${crypto.randomUUID()}@bleibe.example` });
   await page.getByText(t('profile.welcome')).waitFor();
   await capture(page, 'empty');
-  await pressButton(page, t('profile.work.title'));
+  await pressButton(page, t('profile.work.title'), { exact: false });
   await page.getByLabel(t('profile.work.name')).fill('Олена');
   await page.getByLabel(t('profile.work.occupation')).fill('Nurse');
   await page.getByLabel(t('profile.work.income')).fill('3.300');
@@ -53,16 +50,16 @@ export async function newUserFilled(context) {
 export async function offlineEdits(context) {
   const { capture, t } = context;
   const page = await openProfile(context, { email: logins.plusSeeker });
-  await pressButton(page, t('profile.work.title'));
+  await pressButton(page, t('profile.work.title'), { exact: false });
   await setOffline(page);
   await page.getByLabel(t('profile.work.name')).fill('Олександра Володимирівна Коваленко-Шевченко');
   await pressButton(page, t('common.save'));
   await page.getByText(t('profile.pending')).waitFor();
   await capture(page, 'pending');
-  await pressButton(page, t('settings.signOut'));
+  await pressButton(page, t('settings.signOut'), { exact: false });
   await capture(page, 'sign-out');
   await pressButton(page, t('common.cancel'));
-  await pressButton(page, t('documents.kinds.credit'));
+  await pressButton(page, t('documents.kinds.credit'), { exact: false });
   await capture(page, 'documents');
   await pressButton(page, t('common.close'));
   await setOffline(page, false);
@@ -92,7 +89,7 @@ export async function requestStates(context) {
   });
   await errorPage.getByText(t('common.loadFailed')).waitFor();
   await capture(errorPage, 'error');
-  await pressButton(errorPage, t('settings.language'));
+  await pressButton(errorPage, t('settings.language'), { exact: false });
   await capture(errorPage, 'language');
 }
 

@@ -1,7 +1,5 @@
+import { openTab, pickDateValue, pressButton } from '../browser/support/controls.js';
 import { failRequests, holdRequests, logins, setOffline } from '../browser/support/index.js';
-import { openTab } from '../browser/support/listerSteps.js';
-import { pressButton } from '../browser/support/listingSteps.js';
-import { pickDateValue } from '../browser/support/replySteps.js';
 
 const MESSAGES_ROUTE = /\/messages$/;
 const SCAM_TEXT =
@@ -50,7 +48,7 @@ async function openApplicant({ openApp, t }, status, onInbox) {
   const page = await openApp({ email: logins.lister });
   await openTab(page, t, 'MyListings');
   await page
-    .getByRole('button', { name: t('ownListings.applicationCount', { count: 23 }) })
+    .getByRole('button', { name: t('ownListings.applicationCount', { count: 24 }) })
     .click();
   await page.getByRole('tab', { name: t(`inbox.status.${status}`) }).click();
   const row = page.getByRole('button', { name: t(`inbox.status.${status}`) }).first();

@@ -1,6 +1,6 @@
+import { openTab, pressButton } from '../browser/support/controls.js';
 import { failRequests, holdRequests, logins, setOffline } from '../browser/support/index.js';
-import { openTab } from '../browser/support/listerSteps.js';
-import { openFirstListing, pressButton } from '../browser/support/listingSteps.js';
+import { openFirstListing } from '../browser/support/listingSteps.js';
 
 const REPORTS_ROUTE = '/moderation/reports';
 const SCAM_TEXT = 'Bitte überweisen Sie die Kaution vorab. Den Schlüssel schicke ich per Post.';

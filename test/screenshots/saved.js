@@ -1,8 +1,9 @@
+import { openTab } from '../browser/support/controls.js';
 import { failRequests, holdRequests, logins, setOffline } from '../browser/support/index.js';
 
 async function openSaved({ openApp, t }, options) {
   const page = await openApp({ email: logins.seeker, ...options });
-  await page.getByRole('tab', { name: t('tabs.Saved') }).click();
+  await openTab(page, t, 'Saved');
   return page;
 }
 

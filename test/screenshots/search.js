@@ -76,6 +76,9 @@ export async function nearMe({ openApp, capture, t }) {
 
 export async function sheets({ openApp, capture, t }) {
   const page = await openResults({ openApp, t });
+  await getButton(page, t('alerts.save')).click();
+  await capture(page, 'city-required');
+  await getButton(page, t('common.close')).click();
   await chooseCity(page, t, 'Wien');
   await getButton(page, t('cities.choose')).click();
   await capture(page, 'cities');

@@ -37,3 +37,19 @@ export function createApiClient({ apiUrl, token }) {
     uploadFile,
   };
 }
+
+/** Reads the code that the development server would have mailed to `email`. */
+export async function readSignInCode(apiUrl, email) {
+  const query = new URLSearchParams({ email });
+  const { code } = await createApiClient({ apiUrl }).get(`/dev/sign-in-code?${query}`);
+  return code;
+}
+
+/** Returns an API client for `email`. An unknown address gets a new account. */
+export async function signInByApi(apiUrl, email) {
+  const anonymousApi = createApiClient({ apiUrl });
+  await anonymousApi.post('/auth/request-code', { email, language: 'en' });
+  const code = await readSignInCode(apiUrl, email);
+  const { token } = await anonymousApi.post('/auth/verify', { email, code });
+  return createApiClient({ apiUrl, token });
+}

@@ -1,4 +1,3 @@
-import { createApiClient } from './apiClient.js';
 import { launchBrowser, openPhonePage, PHONE_VIEWPORT } from './browser.js';
 import { servePreview } from './preview.js';
 import { startServer } from './server.js';
@@ -12,22 +11,8 @@ export async function startHarness({ environment } = {}) {
   const server = await startServer({ environment });
   const preview = await servePreview();
   const browser = await launchBrowser();
-  const { apiUrl, runCommand } = server;
+  const { apiUrl, runCommand, readSignInCode, signIn } = server;
   const { previewUrl } = preview;
-  const anonymousApi = createApiClient({ apiUrl });
-
-  async function readSignInCode(email) {
-    const { code } = await anonymousApi.get(`/dev/sign-in-code?${new URLSearchParams({ email })}`);
-    return code;
-  }
-
-  /** Returns an API client for `email`. An unknown address gets a new account. */
-  async function signIn(email) {
-    await anonymousApi.post('/auth/request-code', { email, language: 'en' });
-    const code = await readSignInCode(email);
-    const { token } = await anonymousApi.post('/auth/verify', { email, code });
-    return createApiClient({ apiUrl, token });
-  }
 
   /**
    * Opens the app on a phone of its own, signed in if `email` is given.

@@ -1,19 +1,12 @@
 import path from 'node:path';
 
+import { pressButton } from './controls.js';
 import { SERVER_DIRECTORY } from './paths.js';
 
-export function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
-
-export function openTab(page, t, routeName) {
-  return page.getByRole('tab', { name: t(`tabs.${routeName}`) }).click();
-}
-
 export async function pickListingPhotos(page, t, filePaths) {
-  await clickButton(page, t('listingForm.photos.add'));
+  await pressButton(page, t('listingForm.photos.add'));
   const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, t('uploads.sources.photos'));
+  await pressButton(page, t('uploads.sources.photos'));
   await (await fileChooser).setFiles(filePaths);
 }
 
@@ -27,9 +20,9 @@ export async function fillListingForm(page, t, { coldRent = '880' } = {}) {
   await fillField('listingDetail.rooms', '2');
   await fillField('listingDetail.coldRent', coldRent);
   await fillField('listingDetail.utilities', '210');
-  await clickButton(page, t('listingForm.threeColdRents'));
-  await clickButton(page, t('listingDetail.availableFrom'));
-  await clickButton(page, t('common.done'));
+  await pressButton(page, t('listingForm.threeColdRents'));
+  await pressButton(page, t('listingDetail.availableFrom'));
+  await pressButton(page, t('common.done'));
   await page.getByRole('radio', { name: t('common.yes'), exact: true }).click();
 }
 

@@ -1,7 +1,4 @@
-/** Taps a button whose name is exactly `name`. */
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+import { pressButton } from './controls.js';
 
 export function openFirstListing(page, t) {
   return page

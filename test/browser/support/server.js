@@ -10,6 +10,7 @@ import { promisify } from 'node:util';
 
 import { globSync } from 'tinyglobby';
 
+import { readSignInCode, signInByApi } from './apiClient.js';
 import { CACHE_DIRECTORY, SERVER_DIRECTORY } from './paths.js';
 
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
@@ -27,9 +28,12 @@ export async function startServer({ environment } = {}) {
   const exitPromise = once(uvicorn, 'exit');
   const killUvicorn = () => uvicorn.kill('SIGKILL');
   process.once('exit', killUvicorn);
+  const apiUrl = await readListeningUrl(uvicorn);
 
   return {
-    apiUrl: await readListeningUrl(uvicorn),
+    apiUrl,
+    readSignInCode: (email) => readSignInCode(apiUrl, email),
+    signIn: (email) => signInByApi(apiUrl, email),
     runCommand: (...commandArguments) => runManageCommand(dataDirectory, commandArguments),
     async stop() {
       process.off('exit', killUvicorn);

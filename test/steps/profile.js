@@ -1,16 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { SIGN_IN_CODE } from './fixtures/account';
-import { navigateTo } from './renderApp';
-
-/** Presses the last match, which is the one in the topmost sheet or dialog. */
-export async function pressButton(name) {
-  await fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
-
-export async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import { SIGN_IN_CODE } from '../fixtures/account';
+import { navigateTo } from '../renderApp';
+import { fillField, pressButton } from './controls';
 
 /** Opens "Work and income" from the Profile screen, changes one field and saves. */
 export async function saveWorkField(label, text) {

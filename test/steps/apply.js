@@ -1,11 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createListing } from './fixtures/listings';
-import { renderApp } from './renderApp';
-
-export async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
+import { GENERATED_LETTER } from '../fixtures/letters';
+import { createListing } from '../fixtures/listings';
+import { renderApp } from '../renderApp';
+import { pressButton } from './controls';
 
 /** Opens the detail of a listing that has the values of `listing`. */
 export function openListing({ listing, state, ...options } = {}) {
@@ -22,6 +20,11 @@ export async function openApplySheet(options) {
   await pressButton('Apply');
   await screen.findByRole('button', { name: /this is sent/ });
   return app;
+}
+
+export async function generateLetter() {
+  await pressButton('Write in German');
+  await screen.findByText(GENERATED_LETTER.letterDe);
 }
 
 export async function editLetter(text) {

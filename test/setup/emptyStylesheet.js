@@ -1,1 +1,0 @@
-// Stands in for CSS imports: under Jest, NativeWind passes `className` through as a prop.
