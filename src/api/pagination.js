@@ -25,3 +25,22 @@ export function filterLoadedPages(data, predicate) {
   const isComplete = data.pages.at(-1).nextCursor === null;
   return isComplete || getPageResults(filteredData).length > 0 ? filteredData : undefined;
 }
+
+/**
+ * Updates the row `rowId` and the list's totals in an infinite `query` with one request. A row
+ * that has left its page is removed. The other rows and the cursors stay as they are.
+ */
+export async function refetchPageOfRow(queryClient, query, rowId) {
+  const { pages, pageParams } = query.state.data;
+  const isTargetRow = (row) => row.id === rowId;
+  const pageIndex = pages.findIndex((page) => page.results.some(isTargetRow));
+  const { results, nextCursor, ...totals } = await query.options.queryFn({
+    pageParam: pageParams[Math.max(pageIndex, 0)],
+  });
+  const updateRow = (row) => (isTargetRow(row) ? results.filter(isTargetRow) : row);
+  const updatePage = (page) => ({ ...page, ...totals, results: page.results.flatMap(updateRow) });
+  queryClient.setQueryData(
+    query.queryKey,
+    (data) => data && { ...data, pages: data.pages.map(updatePage) },
+  );
+}

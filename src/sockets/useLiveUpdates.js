@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../services/ServicesContext';
 import { connectSocket } from './connectSocket';
-import { isQueryAffectedByAnyEvent, isQueryAffectedByEvent } from './eventQueryKeys';
+import { isQueryAffectedByAnyEvent } from './eventQueryKeys';
+import { refreshQueries } from './refreshQueries';
 
 // Closing a listing sends one event for each application, and they should cause one refetch.
 const EVENT_BATCH_DELAY_MS = 100;
@@ -19,13 +20,6 @@ export function useLiveUpdates({ token, onEvent, onUnauthorized }) {
     const pendingEvents = [];
     let batchTimer = null;
 
-    function invalidateAffectedQueries() {
-      const events = pendingEvents.splice(0);
-      queryClient.invalidateQueries({
-        predicate: (query) => events.some((event) => isQueryAffectedByEvent(query, event)),
-      });
-    }
-
     const disconnect = connectSocket({
       token,
       openSocket: () => new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/ws`),
@@ -34,7 +28,10 @@ export function useLiveUpdates({ token, onEvent, onUnauthorized }) {
         handleEvent(event);
         pendingEvents.push(event);
         if (pendingEvents.length > 1) return;
-        batchTimer = setTimeout(invalidateAffectedQueries, EVENT_BATCH_DELAY_MS);
+        batchTimer = setTimeout(
+          () => refreshQueries(queryClient, pendingEvents.splice(0)),
+          EVENT_BATCH_DELAY_MS,
+        );
       },
       onUnauthorized: () => handleUnauthorized(),
     });

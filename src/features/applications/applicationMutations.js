@@ -6,7 +6,7 @@ import { useApi } from '../../api/ApiContext';
 import { UpdateApplicationResponse } from '../../api/generated/schemas';
 import { mapPageResults } from '../../api/pagination';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { isQueryAffectedByEvent } from '../../sockets/eventQueryKeys';
+import { refreshQueries } from '../../sockets/refreshQueries';
 import { BADGES_QUERY_KEY } from '../badges/badgeQueries';
 import { APPLICATIONS_QUERY_KEY, getApplicationQueryKey } from './applicationQueries';
 
@@ -19,10 +19,11 @@ export function updateCachedRows(queryClient, { listQueryKey, applicationIds, ch
 }
 
 /** Refetches what the server's event would, because the socket may be disconnected. */
-export function invalidateStatusQueries(queryClient) {
-  queryClient.invalidateQueries({
-    predicate: (query) => isQueryAffectedByEvent(query, { type: 'application.status' }),
-  });
+export function refreshStatusQueries(queryClient, applicationIds) {
+  refreshQueries(
+    queryClient,
+    applicationIds.map((id) => ({ type: 'application.status', id })),
+  );
 }
 
 /** A mutation whose `mutationFn` resolves to the changed application. */
@@ -45,7 +46,7 @@ export function useApplicationMutation({
       updateCachedRows(queryClient, { listQueryKey, applicationIds: [applicationId], changes });
     },
     // A refusal usually means that the other party has changed the status.
-    onSettled: () => invalidateStatusQueries(queryClient),
+    onSettled: () => refreshStatusQueries(queryClient, [applicationId]),
   });
 }
 

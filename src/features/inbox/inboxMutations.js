@@ -8,7 +8,7 @@ import {
 } from '../../api/generated/schemas';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import {
-  invalidateStatusQueries,
+  refreshStatusQueries,
   updateCachedRows,
   useUpdateApplication,
 } from '../applications/applicationMutations';
@@ -55,6 +55,7 @@ export function useDeclineApplications(listingId) {
         applicationIds: declinedIds,
         changes: { status: 'declined', allowedActions: [] },
       }),
-    onSettled: () => invalidateStatusQueries(queryClient),
+    onSettled: (declinedIds, error, { applicationIds }) =>
+      refreshStatusQueries(queryClient, applicationIds),
   });
 }

@@ -7,7 +7,7 @@ import { useApi } from '../../api/ApiContext';
 import { CreateMessageResponse } from '../../api/generated/schemas';
 import { getPageResults } from '../../api/pagination';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { isQueryAffectedByEvent } from '../../sockets/eventQueryKeys';
+import { refreshQueries } from '../../sockets/refreshQueries';
 import { getMessagesQueryKey } from './threadQueries';
 import { unsentMessageAdded, unsentMessageRemoved } from './unsentMessagesSlice';
 
@@ -64,10 +64,7 @@ export function useMarkMessagesRead({ applicationId, messages }) {
       api.post(`/applications/${applicationId}/messages/read`, { data: { lastMessageId } }),
     // After a failure the counts stay, and the next visit repeats the request.
     meta: { hasInlineError: true },
-    onSuccess: () =>
-      void queryClient.invalidateQueries({
-        predicate: (query) => isQueryAffectedByEvent(query, { type: 'message.new' }),
-      }),
+    onSuccess: () => refreshQueries(queryClient, [{ type: 'message.new', applicationId }]),
   });
 
   useEffect(() => {
