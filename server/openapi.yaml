@@ -1123,6 +1123,8 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createListing
+      description: Creates a draft. A repeat with the same content answers with the
+        existing draft.
       tags:
       - listings
       requestBody:
@@ -2534,6 +2536,7 @@ components:
       - accept
       - withdraw
       - share_documents
+      - propose_viewing
       type: string
     ApplicationCard:
       type: object
@@ -4372,7 +4375,8 @@ components:
       - termsUrl
     OwnListing:
       type: object
-      description: A listing in its owner's list. The counts leave out withdrawn applications.
+      description: A listing in its owner's list. `applicationCount` is the total
+        of its inbox.
       properties:
         id:
           type: string
@@ -5485,7 +5489,7 @@ components:
         sourceId:
           type: string
           pattern: ^[0-9]{1,18}$
-          description: A listing's, application's or message's id.
+          description: The id of the object that holds the text.
         timelineIndex:
           type: integer
           maximum: 100
@@ -5501,6 +5505,7 @@ components:
       - reject_reason
       - lister_note
       - message
+      - suspension_reason
       type: string
     TravelMode:
       enum:

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,10 +10,24 @@ import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { ListingForm } from '../features/listingForm/ListingForm';
 import { ListingFormSkeleton } from '../features/listingForm/ListingFormSkeleton';
 import { useListing } from '../features/listings/listingQueries';
+import { useIsSuspended } from '../features/safety/useIsSuspended';
 import { playSuccessHaptic } from '../utils/haptics';
 
-function ExistingListingForm({ listingId, ...formProps }) {
+function EditRefusal() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSuspended = useIsSuspended();
+  return (
+    <EmptyState
+      icon="archive-outline"
+      message={isSuspended ? t('errors.account_suspended') : t('errors.invalid_listing_state')}
+      actionLabel={t('common.back')}
+      onAction={navigation.goBack}
+    />
+  );
+}
+
+function ExistingListingForm({ listingId, ...formProps }) {
   const { data, isPlaceholderData, isPaused, isError, error, refetch } = useListing(listingId);
   // A cached card lacks the street, the deposit, the description and the photos.
   const query = { data: isPlaceholderData ? undefined : data, isPaused, isError, error, refetch };
@@ -22,7 +37,7 @@ function ExistingListingForm({ listingId, ...formProps }) {
         listing.allowedActions.includes('edit') ? (
           <ListingForm listing={listing} {...formProps} />
         ) : (
-          <EmptyState icon="archive-outline" message={t('errors.invalid_listing_state')} />
+          <EditRefusal />
         )
       }
     </QueryView>

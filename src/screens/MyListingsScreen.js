@@ -14,13 +14,15 @@ import { ListingStateTabs } from '../features/ownListings/ListingStateTabs';
 import { OwnListingActions } from '../features/ownListings/OwnListingActions';
 import { OwnListingCard } from '../features/ownListings/OwnListingCard';
 import { ALL_STATES, useOwnListings } from '../features/ownListings/ownListingQueries';
-import { useDisclosure } from '../hooks/useDisclosure';
 import { SuspensionNotice } from '../features/safety/SuspensionNotice';
+import { useIsSuspended } from '../features/safety/useIsSuspended';
+import { useDisclosure } from '../hooks/useDisclosure';
 
 export function MyListingsScreen({ navigation }) {
   const { t } = useTranslation();
   const [state, setState] = useState(ALL_STATES);
   const query = useOwnListings(state);
+  const isSuspended = useIsSuspended();
   const hasUnfinishedListing = useHasUnsavedInput();
   const [selectedListing, setSelectedListing] = useState(null);
   const { isVisible: areActionsVisible, open: openActions, close: closeActions } = useDisclosure();
@@ -77,6 +79,7 @@ export function MyListingsScreen({ navigation }) {
             icon="plus"
             label={t('ownListings.new')}
             accessibilityLabel={t('listingForm.newTitle')}
+            isDisabled={isSuspended}
             onPress={openNewForm}
           />
         }
@@ -89,11 +92,11 @@ export function MyListingsScreen({ navigation }) {
         header={
           <>
             <SuspensionNotice className="mx-gutter mt-gap" />
-            {hasUnfinishedListing && unfinishedListingRow}
+            {hasUnfinishedListing && !isSuspended && unfinishedListingRow}
           </>
         }
         renderItem={(listing) => <OwnListingCard listing={listing} onShowActions={showActions} />}
-        emptyState={emptyState}
+        emptyState={isSuspended ? null : emptyState}
       />
       {selectedListing && (
         <OwnListingActions

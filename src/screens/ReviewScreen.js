@@ -6,11 +6,11 @@ import { EmptyState } from '../components/feedback/EmptyState';
 import { PagedList } from '../components/layout/PagedList';
 import { Screen } from '../components/layout/Screen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
+import { StatusTabs } from '../components/StatusTabs';
 import { useReviewQueue } from '../features/review/reviewQueries';
 import { ReviewQueueRow } from '../features/review/ReviewQueueRow';
 import { ReportQueue } from '../features/safety/ReportQueue';
 import { useReportQueue } from '../features/safety/reportQueries';
-import { StatusTabs } from '../components/StatusTabs';
 
 export function ReviewScreen() {
   const { t } = useTranslation();

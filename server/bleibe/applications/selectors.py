@@ -1,12 +1,12 @@
 from collections.abc import Mapping, Sequence
 
 from django.db import models
-from django.db.models import Count, Prefetch, Q, QuerySet
+from django.db.models import Count, Exists, OuterRef, Prefetch, Q, QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from bleibe.accounts.models import User
-from bleibe.accounts.restrictions import require_contact
+from bleibe.accounts.restrictions import list_contactable_users, require_contact
 from bleibe.applications.errors import OwnListingError
 from bleibe.applications.models import Application, ApplicationStatus
 from bleibe.applications.state_machine import UNANSWERED_STATUSES
@@ -46,11 +46,14 @@ def get_listing_open_to_seeker(*, seeker: User, listing_id: int) -> Listing:
     return listing
 
 
+def list_party_applications(*, user: User) -> QuerySet[Application]:
+    return Application.objects.filter(Q(seeker=user) | Q(listing__owner=user))
+
+
 def get_application(*, user: User, application_id: int) -> Application:
     """Return an application of which `user` is the seeker or the lister, or raise a 404."""
-    applications = Application.objects.filter(Q(seeker=user) | Q(listing__owner=user))
     return get_object_or_404(
-        select_thread_fields(applications, user_id=user.pk)
+        _select_row_fields(list_party_applications(user=user), user=user)
         .select_related("applicant", "listing_snapshot__cover_photo")
         .prefetch_related(
             Prefetch("shared_documents", Document.objects.select_related("media_file"))
@@ -66,12 +69,12 @@ def list_sent_applications(
     applications = seeker.applications.select_related("listing_snapshot__cover_photo")
     if status_group:
         applications = applications.filter(status__in=STATUSES_BY_GROUP[status_group])
-    applications = select_thread_fields(applications, user_id=seeker.pk)
+    applications = _select_row_fields(applications, user=seeker)
     return paginate(applications, ordering=("-updated_at", "-id"), cursor=cursor)
 
 
 def list_inbox_applications(
-    *, listing: Listing, status: str | None = None, cursor: str | None = None
+    *, listing: Listing, lister: User, status: str | None = None, cursor: str | None = None
 ) -> Page[Application]:
     """Return a page of the listing's applications: priority first, then the oldest first."""
     applications = listing.applications.select_related("applicant").prefetch_related(
@@ -79,7 +82,7 @@ def list_inbox_applications(
     )
     if status:
         applications = applications.filter(status=status)
-    applications = select_thread_fields(applications, user_id=listing.owner_id)
+    applications = _select_row_fields(applications, user=lister)
     return paginate(applications, ordering=("-priority", "id"), cursor=cursor)
 
 
@@ -119,6 +122,14 @@ def get_readable_document(*, user: User, document_id: int) -> Document:
     ).values("shared_documents")
     documents = Document.objects.filter(Q(user=user) | Q(pk__in=shared_document_ids))
     return get_object_or_404(documents.select_related("media_file"), pk=document_id)
+
+
+def _select_row_fields(applications: QuerySet[Application], *, user: User) -> QuerySet[Application]:
+    """Add the thread's fields, and `is_seeker_contactable` by `user`."""
+    contactable_seeker = list_contactable_users(sender=user).filter(pk=OuterRef("seeker_id"))
+    return select_thread_fields(applications, user_id=user.pk).annotate(
+        is_seeker_contactable=Exists(contactable_seeker)
+    )
 
 
 def _count_by_statuses(

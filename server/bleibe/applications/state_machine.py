@@ -24,6 +24,7 @@ class ApplicationAction(models.TextChoices):
     ACCEPT = "accept"
     WITHDRAW = "withdraw"
     SHARE_DOCUMENTS = "share_documents"
+    PROPOSE_VIEWING = "propose_viewing"
 
 
 @dataclass(frozen=True)
@@ -54,7 +55,11 @@ TRANSITION_BY_TARGET_STATUS: dict[str, Transition] = {
 # The lister can clear an anonymised application from the inbox, but has nobody to invite or accept.
 ANONYMIZED_ACTIONS = (ApplicationAction.VIEW, ApplicationAction.DECLINE)
 # A block or a suspension prevents these.
-CONTACT_ACTIONS = (ApplicationAction.INVITE, ApplicationAction.ACCEPT)
+CONTACT_ACTIONS = (
+    ApplicationAction.INVITE,
+    ApplicationAction.ACCEPT,
+    ApplicationAction.PROPOSE_VIEWING,
+)
 DOCUMENT_SHARING_STATUSES = (*OPEN_STATUSES, ApplicationStatus.ACCEPTED)
 
 
@@ -78,4 +83,6 @@ def get_allowed_actions(application: Application, *, user_id: int) -> list[Appli
         and application.has_document_access
     ):
         actions.append(ApplicationAction.SHARE_DOCUMENTS)
+    if role == ApplicationRole.LISTER and application.status == ApplicationStatus.INVITED:
+        actions.append(ApplicationAction.PROPOSE_VIEWING)
     return actions

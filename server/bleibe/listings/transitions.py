@@ -6,6 +6,7 @@ from django.db import models
 
 from bleibe.accounts.models import User
 from bleibe.listings.errors import InvalidListingStateError, RevisionConflictError
+from bleibe.listings.events import publish_queue_event
 from bleibe.listings.models import Listing, ListingState
 
 
@@ -24,6 +25,7 @@ OWNER_ACTIONS = (
     ListingAction.CLOSE,
     ListingAction.DELETE,
 )
+SUSPENDED_OWNER_ACTIONS = (ListingAction.DELETE,)
 MODERATOR_ACTIONS = (ListingAction.APPROVE, ListingAction.REJECT)
 
 # The target state by action and source state. DELETE has no target: see `is_action_allowed`.
@@ -60,8 +62,8 @@ def is_action_allowed(listing: Listing, action: ListingAction) -> bool:
 def list_allowed_actions(*, listing: Listing, user: User) -> list[ListingAction]:
     actions: tuple[ListingAction, ...] = ()
     if listing.owner_id == user.pk:
-        actions = OWNER_ACTIONS
-    elif user.is_moderator:
+        actions = SUSPENDED_OWNER_ACTIONS if user.is_suspended else OWNER_ACTIONS
+    elif user.can_moderate:
         actions = MODERATOR_ACTIONS
     return [action for action in actions if is_action_allowed(listing, action)]
 
@@ -80,5 +82,7 @@ def apply_transition(listing: Listing, action: ListingAction, **values: Any) -> 
     ).update(**values)
     if updated_row_count == 0:
         raise RevisionConflictError
+    if ListingState.PENDING in (listing.state, values["state"]):
+        publish_queue_event()
     for name, value in values.items():
         setattr(listing, name, value)

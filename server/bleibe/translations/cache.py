@@ -5,15 +5,15 @@ import json
 from dataclasses import astuple
 from datetime import timedelta
 
-from django.db.models import Q
 from django.utils import timezone
 
 from bleibe.accounts.models import User
+from bleibe.applications.selectors import list_party_applications
+from bleibe.core.bulk import delete_in_batches
 from bleibe.translations.models import Translation
 from bleibe.translations.sources import SourceText
 
 LIFETIME = timedelta(days=30)
-DELETION_BATCH_SIZE = 1000
 
 
 def find_translation(*, source: SourceText, language: str) -> str | None:
@@ -38,14 +38,12 @@ def store_translation(*, source: SourceText, language: str, text: str) -> None:
 
 def delete_application_translations(*, user: User) -> None:
     """Call it before account deletion detaches `user` from their applications."""
-    is_party = Q(application__seeker=user) | Q(application__listing__owner=user)
-    Translation.objects.filter(is_party).delete()
+    Translation.objects.filter(application__in=list_party_applications(user=user)).delete()
 
 
 def delete_expired_translations() -> None:
     expired = Translation.objects.filter(expires_at__lte=timezone.now())
-    while ids := list(expired.values_list("pk", flat=True)[:DELETION_BATCH_SIZE]):
-        Translation.objects.filter(pk__in=ids).delete()
+    delete_in_batches(expired)
 
 
 def _build_cache_key(source: SourceText, language: str) -> str:

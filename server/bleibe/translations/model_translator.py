@@ -3,11 +3,11 @@
 import json
 import logging
 import re
-import unicodedata
 
 from babel import Locale
 
 from bleibe.core.languages import Language
+from bleibe.core.text import convert_digits_to_ascii
 from bleibe.letters.language_detection import has_non_latin_letters
 from bleibe.letters.model_client import ChatMessage, InvalidModelReplyError, request_text_fields
 
@@ -66,7 +66,7 @@ def _check_translation(translation: str, *, source_text: str, language: str) -> 
 
 def _extract_amounts(text: str) -> list[set[str]]:
     """Return both readings of "17:30 200": with a thousands separator, and as separate numbers."""
-    ascii_text = "".join(str(unicodedata.decimal(character, character)) for character in text)
+    ascii_text = convert_digits_to_ascii(text)
     split_text = THOUSANDS_SEPARATOR_PATTERN.sub(
         lambda separator: separator[0] if separator[0].isspace() else "", ascii_text
     )

@@ -11,7 +11,7 @@ MAX_TIMELINE_INDEX = 100
 
 class TranslationInputSerializer(serializers.Serializer[Any]):
     sourceKind = serializers.ChoiceField(SourceKind.choices, source="source_kind")
-    sourceId = IdField(source="source_id", help_text="A listing's, application's or message's id.")
+    sourceId = IdField(source="source_id", help_text="The id of the object that holds the text.")
     timelineIndex = serializers.IntegerField(
         source="timeline_index",
         min_value=0,

@@ -7,7 +7,7 @@ from django.utils.module_loading import import_string
 from bleibe.accounts.models import User
 from bleibe.applications.models import Application
 from bleibe.core.languages import Language
-from bleibe.geography.countries import Country
+from bleibe.geography.countries import apply_german_spelling
 from bleibe.letters.model_client import ModelError, reserve_model_slot
 from bleibe.replies.errors import ThreadClosedError
 from bleibe.replies.selectors import can_send_message
@@ -46,5 +46,4 @@ def translate_reply(*, application: Application, sender: User, text: str) -> str
         raise ThreadClosedError
     source = SourceText(text, user_id=sender.pk)
     german_text = translate_source(source=source, language=Language.GERMAN)
-    is_swiss = application.listing_snapshot.country == Country.CH
-    return german_text.replace("ß", "ss") if is_swiss else german_text
+    return apply_german_spelling(german_text, country=application.listing_snapshot.country)

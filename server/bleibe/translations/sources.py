@@ -3,13 +3,12 @@
 from dataclasses import dataclass
 
 from django.db import models
-from django.shortcuts import get_object_or_404
 
 from bleibe.accounts.models import User
 from bleibe.applications.selectors import get_application
 from bleibe.core.errors import NotFoundError
 from bleibe.listings.selectors.access import get_own_listing, get_visible_listing
-from bleibe.replies.models import Message
+from bleibe.replies.selectors import get_message
 
 
 class SourceKind(models.TextChoices):
@@ -17,6 +16,7 @@ class SourceKind(models.TextChoices):
     REJECT_REASON = "reject_reason"
     LISTER_NOTE = "lister_note"
     MESSAGE = "message"
+    SUSPENSION_REASON = "suspension_reason"
 
 
 @dataclass(frozen=True)
@@ -42,9 +42,11 @@ def get_source_text(
             source = SourceText(listing.reject_reason, listing_id=listing.pk)
         case SourceKind.LISTER_NOTE:
             source = _get_lister_note(user, source_id, timeline_index)
+        case SourceKind.SUSPENSION_REASON:
+            reason = user.suspension_reason if source_id == user.pk else ""
+            source = SourceText(reason, user_id=user.pk)
         case _:
-            is_party = models.Q(sender=user) | models.Q(recipient=user)
-            message = get_object_or_404(Message.objects.filter(is_party), pk=source_id)
+            message = get_message(user=user, message_id=source_id)
             source = SourceText(message.text, application_id=message.application_id)
     if not source.text:
         raise NotFoundError

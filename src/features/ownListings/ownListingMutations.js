@@ -8,6 +8,7 @@ import {
   SubmitListingResponse,
   UpdateListingResponse,
 } from '../../api/generated/schemas';
+import { invalidateQueryRoots } from '../../api/invalidateQueryRoots';
 import { mapPageResults } from '../../api/pagination';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { draftDiscarded } from '../drafts/draftsSlice';
@@ -25,7 +26,7 @@ const AFFECTED_QUERY_ROOTS = [
   'badges',
 ];
 
-function updateCachedRows(queryClient, transform) {
+function updateCachedListings(queryClient, transform) {
   for (const [queryKey] of queryClient.getQueriesData({ queryKey: OWN_LISTINGS_QUERY_KEY })) {
     const [, state] = queryKey;
     queryClient.setQueryData(queryKey, (data) =>
@@ -36,7 +37,7 @@ function updateCachedRows(queryClient, transform) {
 
 function storeListing(queryClient, listing) {
   queryClient.setQueryData(getListingQueryKey(listing.id), listing);
-  updateCachedRows(queryClient, (rows) =>
+  updateCachedListings(queryClient, (rows) =>
     rows.map((row) => (row.id === listing.id ? { ...row, ...listing } : row)),
   );
 }
@@ -49,9 +50,7 @@ function useOwnListingMutation({ mutationFn, updateCache = storeListing }) {
     meta: { hasInlineError: true },
     onSuccess: (listing, variables) => updateCache(queryClient, listing, variables),
     onSettled: () => {
-      queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => AFFECTED_QUERY_ROOTS.includes(queryKey[0]),
-      });
+      invalidateQueryRoots(queryClient, AFFECTED_QUERY_ROOTS);
     },
   });
 }
@@ -97,7 +96,7 @@ export function useDeleteListing() {
     updateCache: (queryClient, response, listingId) => {
       dispatch(draftDiscarded(getListingDraftKey(listingId)));
       queryClient.removeQueries({ queryKey: getListingQueryKey(listingId) });
-      updateCachedRows(queryClient, (rows) => rows.filter((row) => row.id !== listingId));
+      updateCachedListings(queryClient, (rows) => rows.filter((row) => row.id !== listingId));
     },
   });
 }

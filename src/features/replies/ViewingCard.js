@@ -76,10 +76,10 @@ function ProposeButton({ application }) {
 export function ViewingCard({ application, role }) {
   const { t } = useTranslation();
   const formatViewingTime = useViewingTimeFormatter();
-  const { viewing, status, applicant, listing } = application;
+  const { viewing, allowedActions, listing } = application;
   const state = viewing && getViewingState(viewing);
   const canAnswer = role === 'seeker' && state !== 'past';
-  const canPropose = role === 'lister' && status === 'invited' && Boolean(applicant);
+  const canPropose = allowedActions.includes('propose_viewing');
   // An inbox row, which stands in while the application loads, has no listing.
   const canAddToCalendar = state === 'confirmed' && Boolean(listing);
 

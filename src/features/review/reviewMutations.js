@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../api/ApiContext';
 import { ApproveListingResponse, RejectListingResponse } from '../../api/generated/schemas';
+import { invalidateQueryRoots } from '../../api/invalidateQueryRoots';
 import { mapPageResults } from '../../api/pagination';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { getListingQueryKey } from '../listings/listingQueries';
@@ -28,9 +29,7 @@ function useDecision({ listingId, action, schema }) {
       if (error.isPermanent) queryClient.invalidateQueries({ queryKey: listingQueryKey });
     },
     onSettled: () => {
-      queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => AFFECTED_QUERY_ROOTS.includes(queryKey[0]),
-      });
+      invalidateQueryRoots(queryClient, AFFECTED_QUERY_ROOTS);
     },
   });
 }

@@ -7,10 +7,7 @@ import { CURSOR_PAGINATION } from '../../api/pagination';
 
 export const REVIEW_QUEUE_QUERY_KEY = ['reviewQueue'];
 
-// No socket event announces a submission or another moderator's decision.
-const POLL_INTERVAL_MS = 60_000;
-
-/** An infinite query of a moderator's queue, polled while its screen is focused. */
+/** An infinite query of a moderator's queue, fetched while its screen is focused. */
 export function useModerationQueue({ queryKey, path, schema }) {
   const api = useApi();
   const isFocused = useIsFocused();
@@ -20,7 +17,6 @@ export function useModerationQueue({ queryKey, path, schema }) {
     queryFn: ({ pageParam: cursor, signal }) =>
       api.get(path, { params: { cursor }, schema, signal }),
     enabled: isFocused,
-    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 

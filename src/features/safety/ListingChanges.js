@@ -7,7 +7,7 @@ import { QuotedText } from '../../components/QuotedText';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useReviewSignals } from './reportQueries';
+import { useReviewSignals } from './signalQueries';
 
 const EMPTY_VALUE = '–';
 

@@ -15,7 +15,7 @@ export function ReportDecisionDialog({ report, action, isVisible, onClose }) {
     onClose,
     title: t(`reports.decisions.${action}.title`),
     message: t(`reports.decisions.${action}.message`),
-    confirmLabel: t('reports.confirmDecision'),
+    confirmLabel: t(`reports.decisions.${action}.button`),
   };
   const mutateOptions = {
     onSuccess: () => {

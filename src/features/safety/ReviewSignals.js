@@ -11,7 +11,7 @@ import { Photo } from '../../components/Photo';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useReviewSignals } from './reportQueries';
+import { useReviewSignals } from './signalQueries';
 import { FindingRows, SignalRow } from './SignalRow';
 
 function ReusedPhoto({ photo, listingId }) {

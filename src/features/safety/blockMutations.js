@@ -2,9 +2,10 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../api/ApiContext';
 import { CreateBlockResponse } from '../../api/generated/schemas';
+import { invalidateQueryRoots } from '../../api/invalidateQueryRoots';
 import { playSuccessHaptic } from '../../utils/haptics';
 
-const AFFECTED_QUERY_ROOTS = ['blocks', 'application', 'messages'];
+const AFFECTED_QUERY_ROOTS = ['blocks', 'application', 'inbox', 'messages'];
 
 /** The mutation stays pending until the screen has the new state. */
 function useBlockMutation(options) {
@@ -12,10 +13,7 @@ function useBlockMutation(options) {
   return useMutation({
     ...options,
     onSuccess: playSuccessHaptic,
-    onSettled: () =>
-      queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => AFFECTED_QUERY_ROOTS.includes(queryKey[0]),
-      }),
+    onSettled: () => invalidateQueryRoots(queryClient, AFFECTED_QUERY_ROOTS),
   });
 }
 

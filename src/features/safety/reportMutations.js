@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../api/ApiContext';
 import { CreateReportResponse } from '../../api/generated/schemas';
+import { invalidateQueryRoots } from '../../api/invalidateQueryRoots';
 import { mapPageResults } from '../../api/pagination';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { REPORT_QUEUE_QUERY_KEY } from './reportQueries';
@@ -38,9 +39,7 @@ export function useDecideReport({ reportId, action }) {
       );
     },
     onSettled: () => {
-      queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => DECISION_QUERY_ROOTS.includes(queryKey[0]),
-      });
+      invalidateQueryRoots(queryClient, DECISION_QUERY_ROOTS);
     },
   });
 }

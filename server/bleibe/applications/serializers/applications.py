@@ -6,7 +6,6 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from bleibe.accounts.models import Block
-from bleibe.accounts.restrictions import can_contact
 from bleibe.applications.models import (
     Application,
     ApplicationStatus,
@@ -26,10 +25,9 @@ from bleibe.applications.state_machine import (
 from bleibe.applications.threads import get_active_viewing, is_thread_active
 from bleibe.city_stats.models import HomeType
 from bleibe.core.pagination import PageSerializer
-from bleibe.core.serializers import IdField, MoneyField
+from bleibe.core.serializers import IdField, MoneyField, OptionalTextField
 from bleibe.geography.countries import Country
 from bleibe.media.serializers import PhotoSerializer
-from bleibe.profiles.fields import OptionalTextField
 from bleibe.profiles.models import Currency, Document, DocumentKind
 from bleibe.profiles.serializers import DocumentSerializer, ProfileFieldsSerializer
 from bleibe.text_signals.detection import detect_payment_signals
@@ -98,8 +96,11 @@ class ApplicationRowSerializer(serializers.Serializer[Application]):
     @extend_schema_field(
         serializers.ListField(child=serializers.ChoiceField(ApplicationAction.choices))
     )
-    def get_allowed_actions(self, application: Application) -> list[ApplicationAction]:
-        return get_allowed_actions(application, user_id=self.user_id)
+    def get_allowed_actions(self, application: Any) -> list[ApplicationAction]:
+        actions = get_allowed_actions(application, user_id=self.user_id)
+        if application.is_seeker_contactable:
+            return actions
+        return [action for action in actions if action not in CONTACT_ACTIONS]
 
     @extend_schema_field(ViewingSerializer(allow_null=True))
     def get_viewing(self, application: Application) -> dict[str, Any] | None:
@@ -156,17 +157,6 @@ class ApplicationSerializer(ApplicationCardSerializer):
 
     def get_is_listing_available(self, application: Application) -> bool:
         return application.listing is not None and application.listing.is_available
-
-    @extend_schema_field(
-        serializers.ListField(child=serializers.ChoiceField(ApplicationAction.choices))
-    )
-    def get_allowed_actions(self, application: Application) -> list[ApplicationAction]:
-        # The rows of a list leave out this check, which takes a query.
-        actions = super().get_allowed_actions(application)
-        recipient_id = application.get_other_party_id(self.user_id)
-        if can_contact(sender=self.context["request"].user, recipient_id=recipient_id):
-            return actions
-        return [action for action in actions if action not in CONTACT_ACTIONS]
 
     def get_is_listing_taken_down(self, application: Application) -> bool:
         return application.listing is not None and application.listing.taken_down_at is not None

@@ -50,7 +50,7 @@ def test_transition(request, listing, seeker, role, status, target_status, expec
     [
         ("sent", ["view", "invite", "decline", "accept"], ["withdraw", "share_documents"]),
         ("viewed", ["invite", "decline", "accept"], ["withdraw", "share_documents"]),
-        ("invited", ["decline", "accept"], ["share_documents"]),
+        ("invited", ["decline", "accept", "propose_viewing"], ["share_documents"]),
         ("accepted", [], ["share_documents"]),
         ("declined", [], []),
         ("withdrawn", [], []),

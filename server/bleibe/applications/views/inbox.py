@@ -25,7 +25,7 @@ class InboxView(APIView):
         listing = get_own_listing(owner=request.user, listing_id=listing_id)
         query = validate_input(InboxQuerySerializer, request.query_params)
         page = {
-            **list_inbox_applications(listing=listing, **query),
+            **list_inbox_applications(listing=listing, lister=request.user, **query),
             "counts": count_inbox_applications(listing=listing),
         }
         return Response(InboxPageSerializer(page, context={"request": request}).data)

@@ -1,8 +1,9 @@
 import pytest
 
 from bleibe.applications.tests.factories import ApplicationFactory
+from bleibe.core.tests.responses import get_refusal
 from bleibe.listings.tests.factories import ListingFactory
-from bleibe.safety.tests.requests import get_refusal, post_application, post_message
+from bleibe.safety.tests.requests import post_application, post_message
 
 UNAVAILABLE = (403, "contact_unavailable")
 
@@ -47,6 +48,14 @@ def test_lister_is_offered_no_invitation_or_acceptance(application, block, liste
     assert body["allowedActions"] == ["view", "decline"]
 
 
+def test_inbox_row_offers_no_acceptance_or_viewing(application, block, lister_client):
+    application.listing.applications.update(status="invited")
+
+    page = lister_client.get(f"/listings/{application.listing_id}/applications").json()
+
+    assert page["results"][0]["allowedActions"] == ["decline"]
+
+
 def test_decline_arrives_without_its_note(application, block, lister_client):
     response = lister_client.patch(
         f"/applications/{application.pk}", {"status": "declined", "listerNote": "Nein."}
@@ -65,6 +74,19 @@ def test_bulk_decline_drops_the_note_for_that_seeker_only(application, block, li
 
     rows = application.listing.applications.order_by("pk").values_list("status", "lister_note")
     assert list(rows) == [("declined", ""), ("declined", "Nein.")]
+
+
+def test_block_by_the_seeker_unshares_the_documents_with_that_lister_only(
+    application, seeker_client, lister_client, create_client
+):
+    ApplicationFactory(seeker=application.seeker, listing__owner=application.listing.owner)
+    other_lister = ApplicationFactory(seeker=application.seeker).listing.owner
+    path = f"/documents/{application.shared_documents.get().pk}/file"
+
+    post_block(seeker_client, application)
+
+    assert lister_client.get(path).status_code == 404
+    assert create_client(other_lister).get(path).status_code == 200
 
 
 def test_list_names_an_applicant_and_the_address_of_a_lister(

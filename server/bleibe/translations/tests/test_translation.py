@@ -3,11 +3,11 @@ from rest_framework.throttling import ScopedRateThrottle
 
 from bleibe.applications.tests.factories import ApplicationFactory
 from bleibe.applications.tests.requests import patch_application
+from bleibe.core.tests.responses import get_refusal
 from bleibe.letters.tests.requests import fetch_remaining_quota, get_model_requests, serve_reply
 from bleibe.listings.tests.factories import ListingFactory
 from bleibe.replies.models import Message
 from bleibe.replies.tests.factories import MessageFactory
-from bleibe.replies.tests.requests import get_refusal
 from bleibe.translations.tests.requests import (
     get_source_texts,
     post_reply,

@@ -1,0 +1,5 @@
+import { useAccount } from '../account/accountQueries';
+
+export function useIsSuspended() {
+  return Boolean(useAccount().data?.suspensionReason);
+}
