@@ -13,7 +13,7 @@ import { STATUS_APPEARANCES } from '../features/applications/statusAppearances';
 import { ApplicantCard } from '../features/inbox/ApplicantCard';
 import { useInbox } from '../features/inbox/inboxQueries';
 import { SelectionFooter } from '../features/inbox/SelectionFooter';
-import { useSelection } from '../features/inbox/useSelection';
+import { useDeclineSelection } from '../features/inbox/useDeclineSelection';
 import { useListing } from '../features/listings/listingQueries';
 import { useListingTexts } from '../features/listings/useListingTexts';
 
@@ -27,7 +27,7 @@ function InboxHeader({ listingId, selection }) {
     <IconButton
       icon={selection.isActive ? 'close' : 'checkbox-multiple-marked-outline'}
       label={selection.isActive ? t('common.cancel') : t('inbox.selection.start')}
-      onPress={selection.isActive ? selection.exit : selection.selectNone}
+      onPress={selection.isActive ? selection.exitSelection : selection.selectNone}
     />
   );
   return (
@@ -43,10 +43,10 @@ export function ListingInboxScreen({ navigation, route }) {
   const { listingId } = route.params;
   const [status, setStatus] = useState(ALL_STATUSES);
   const { query, counts } = useInbox({ listingId, status });
-  const selection = useSelection(query);
+  const selection = useDeclineSelection(query);
 
   function changeFilter(nextStatus) {
-    selection.exit();
+    selection.exitSelection();
     setStatus(nextStatus);
   }
 
@@ -77,7 +77,7 @@ export function ListingInboxScreen({ navigation, route }) {
           <ApplicantCard
             application={application}
             isSelecting={selection.isActive}
-            isSelected={selection.selectedIds.includes(application.id)}
+            isSelected={selection.isSelected(application)}
             onToggle={selection.toggleId}
           />
         )}

@@ -9,7 +9,7 @@ import { UnreadBadge } from '../replies/UnreadBadge';
 import { ViewingStrip } from '../replies/ViewingStrip';
 import { ApplicantFigures } from './ApplicantFigures';
 import { ApplicantIdentity } from './ApplicantIdentity';
-import { canDecline } from './useSelection';
+import { canDecline } from './useDeclineSelection';
 
 function Checkmark({ isSelected }) {
   return (

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/feedback/Notice';
 import { showToast } from '../../components/feedback/Toast';
 import { Footer } from '../../components/layout/Footer';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -15,11 +17,19 @@ import { ReplySheet } from './ReplySheet';
 
 const STATUS_BY_ACTION = { decline: 'declined', accept: 'accepted', invite: 'invited' };
 
-function ReplyButtons({ statuses, onReply }) {
+function ReplyButtons({ statuses, isContactUnavailable, onReply }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
     <Footer className="flex-row flex-wrap">
+      {isContactUnavailable && (
+        <Notice
+          tone="neutral"
+          icon="account-cancel-outline"
+          message={t('errors.contact_unavailable')}
+          className="w-full"
+        />
+      )}
       {statuses.map((status, index) => (
         <Button
           key={status}
@@ -34,9 +44,14 @@ function ReplyButtons({ statuses, onReply }) {
   );
 }
 
-/** The replies that the server allows. After an acceptance it offers to close the listing. */
-export function ReplyFooter({ application: { id, listingId, status, applicant, allowedActions } }) {
+/**
+ * The replies that the server allows. A decline returns to the inbox, and an acceptance offers to
+ * close the listing.
+ */
+export function ReplyFooter({ application }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, listingId, status, applicant, allowedActions, blockId } = application;
   const isOnline = useIsOnline();
   const { data: listing } = useListing(listingId);
   const update = useUpdateReceivedApplication(id);
@@ -48,6 +63,8 @@ export function ReplyFooter({ application: { id, listingId, status, applicant, a
     .filter((action) => allowedActions.includes(action))
     .map((action) => STATUS_BY_ACTION[action]);
   const canCloseListing = status === 'accepted' && listing?.allowedActions?.includes('close');
+  // The lister's own block and a deleted account each have a notice above the profile.
+  const isContactUnavailable = Boolean(applicant) && !blockId && !allowedActions.includes('accept');
 
   function openSheet(nextStatus) {
     setReplyStatus(nextStatus);
@@ -61,9 +78,20 @@ export function ReplyFooter({ application: { id, listingId, status, applicant, a
     showToast({ message: t('inbox.reply.sent') });
   }
 
+  function handleSheetHidden() {
+    if (status === 'declined') navigation.goBack();
+    else if (canCloseListing) closeDialog.open();
+  }
+
   return (
     <>
-      {replyStatuses.length > 0 && <ReplyButtons statuses={replyStatuses} onReply={openSheet} />}
+      {replyStatuses.length > 0 && (
+        <ReplyButtons
+          statuses={replyStatuses}
+          isContactUnavailable={isContactUnavailable}
+          onReply={openSheet}
+        />
+      )}
       {canCloseListing && (
         <Footer>
           <Button
@@ -81,7 +109,7 @@ export function ReplyFooter({ application: { id, listingId, status, applicant, a
         isVisible={sheet.isVisible}
         onSend={sendReply}
         onClose={sheet.close}
-        onHidden={() => canCloseListing && closeDialog.open()}
+        onHidden={handleSheetHidden}
       />
       <CloseListingDialog
         listingId={listingId}
