@@ -8,6 +8,7 @@ import { RejectReason } from '../ownListings/RejectReason';
 import { AddressSection } from './AddressSection';
 import { ChecksSection } from './ChecksSection';
 import { DetailsSection } from './DetailsSection';
+import { InterruptedUploadsNotice } from './InterruptedUploadsNotice';
 import { ListingFormActions } from './ListingFormActions';
 import { PhotosSection } from './PhotosSection';
 import { RentSection } from './RentSection';
@@ -45,6 +46,7 @@ export function ListingForm({ listing, onSaved, onDiscarded }) {
       )}
       {listing && <RejectReason listing={listing} />}
       {isRestored && <RestoredInputNotice onDiscard={handleDiscard} />}
+      <InterruptedUploadsNotice draftKey={draftKey} />
       <ChoiceField
         name="type"
         label={t('listingForm.type')}

@@ -11,7 +11,7 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { PhotoOrderSheet } from './PhotoOrderSheet';
 
 /** Returns `photos` with `photo` at `index`, and nowhere else. */
-function placePhoto(photos, photo, index) {
+function insertPhoto(photos, photo, index) {
   const otherPhotos = photos.filter(({ fileRef }) => fileRef !== photo.fileRef);
   return [...otherPhotos.slice(0, index), photo, ...otherPhotos.slice(index)];
 }
@@ -60,7 +60,7 @@ export function PhotoGrid({ photos, onChange }) {
   if (photos.length === 0) return null;
 
   const movePhoto = (photo, index) =>
-    onChange(placePhoto(formApi.getFieldValue('photos'), photo, index));
+    onChange(insertPhoto(formApi.getFieldValue('photos'), photo, index));
 
   function selectPhoto(photo) {
     setSelectedRef(photo.fileRef);

@@ -21,6 +21,7 @@ export function createListingSchema({ country, type, isRequired }) {
     photos: z
       .array(z.object({ fileRef: z.string() }))
       .refine((photos) => !isRequired || photos.length > 0, { params: { code: 'photo_required' } }),
+    unfinishedUploadCount: z.number(),
     areaM2: createRequiredText('areaM2', parseArea),
     rooms: createRequiredText('rooms', parseRoomCount),
     coldRent: createRequiredText('coldRent', parseAmount),

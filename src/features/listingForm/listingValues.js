@@ -21,6 +21,7 @@ export function createFormValues(listing = {}, formatNumber) {
       ...listing.photos[index],
       fileRef,
     })),
+    unfinishedUploadCount: 0,
     areaM2: toText(listing.areaM2),
     rooms: toText(listing.rooms),
     coldRent: toText(listing.coldRent),
@@ -34,7 +35,7 @@ export function createFormValues(listing = {}, formatNumber) {
 }
 
 /** Converts the parsed values to the body of `POST` and `PATCH /listings`. */
-export function convertValuesToContent({ city, pin, photos, ...values }) {
+export function convertValuesToContent({ city, pin, photos, unfinishedUploadCount, ...values }) {
   return {
     ...values,
     cityId: city?.id ?? null,

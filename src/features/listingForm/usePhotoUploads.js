@@ -12,7 +12,10 @@ export function usePhotoUploads(draftKey) {
   function addPhotoToDraft({ fileRef, photo }) {
     const values = selectDraft(store.getState(), draftKey) ?? formApi.state.values;
     const photos = [...values.photos, { ...photo, fileRef }];
-    store.dispatch(draftSaved({ key: draftKey, values: { ...values, photos } }));
+    const unfinishedUploadCount = values.unfinishedUploadCount - 1;
+    store.dispatch(
+      draftSaved({ key: draftKey, values: { ...values, photos, unfinishedUploadCount } }),
+    );
   }
 
   return useUploadQueue({ queueName: draftKey, mediaKind: 'photo', onUploaded: addPhotoToDraft });
