@@ -35,6 +35,8 @@ export async function createI18n(languageCode) {
     })
     .init({
       lng: languageCode,
+      // The default delays loading by a timer.
+      initAsync: false,
       fallbackLng: false,
       postProcess: 'direction',
       interpolation: { escape: (value) => isolateText(value, getDirection()) },
