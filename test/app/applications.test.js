@@ -32,7 +32,7 @@ describe('the Applications tab', () => {
       createApplication({ id: '2', status: 'invited' }),
     );
     const invitedTab = await screen.findByRole('tab', { name: 'Invited 1' });
-    api.replaceHandler('listApplications', () => new Promise(() => {}));
+    api.hold('listApplications');
 
     await fireEvent.press(invitedTab);
 
@@ -85,7 +85,7 @@ describe('an application', () => {
     const { api } = await renderList(
       createApplication({ status: 'invited', listerNote: 'Bis Freitag!' }),
     );
-    api.replaceHandler('getApplication', () => new Promise(() => {}));
+    api.hold('getApplication');
 
     await pressButton(/Invited to a viewing/);
 

@@ -36,7 +36,9 @@ test('shows the progress of an upload', async () => {
 
   await act(() => api.getRequests('createMedia')[0].config.onUploadProgress({ progress: 0.4 }));
 
-  await waitFor(async () => expect(await findProgressBar()).toHaveAccessibilityValue({ now: 40 }));
+  expect(await screen.findByRole('progressbar', { value: { now: 40 } })).toHaveAccessibleName(
+    'Uploading document.pdf',
+  );
 });
 
 test('finishes an upload after its screen was closed', async () => {

@@ -22,7 +22,7 @@ const MARKET_INSIGHTS = {
 describe('listing', () => {
   test("opens from the card's data before the server answers", async () => {
     const { api } = await renderApp();
-    api.replaceHandler('getListing', () => new Promise(() => {}));
+    api.hold('getListing');
 
     await pressButton(/2-room flat/);
     await screen.findByRole('button', { name: 'Apply', disabled: false });

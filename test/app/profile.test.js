@@ -163,7 +163,7 @@ describe('the account', () => {
 
     await signOut();
 
-    await waitFor(async () => expect(await readDeviceStorage()).not.toMatch(/Stored Name|Nurse/));
+    await waitFor(() => expect(readDeviceStorage()).not.toMatch(/Stored Name|Nurse/));
   });
 
   test('is deleted only after a confirmation that names the subscription', async () => {

@@ -172,7 +172,7 @@ describe('sign-out', () => {
 
     await signOut();
 
-    await waitFor(async () => expect(await readDeviceStorage()).not.toContain('Midwife'));
+    await waitFor(() => expect(readDeviceStorage()).not.toContain('Midwife'));
   });
 });
 

@@ -179,7 +179,7 @@ describe('near me', () => {
     await pressButton(/Germany/);
     await waitUntilStored(/Wedding/);
 
-    expect(await readDeviceStorage()).not.toMatch(/52\.49[89]|1\.234/);
+    expect(readDeviceStorage()).not.toMatch(/52\.49[89]|1\.234/);
   });
 
   test.each([

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../fakeApi/createFakeApi';
@@ -8,6 +7,7 @@ import { createApplication, createReceivedApplication } from '../fixtures/applic
 import { createMessage, createViewing } from '../fixtures/replies';
 import { renderApp, setNetworkConnected, navigateTo } from '../renderApp';
 import { findButton, pressButton } from '../steps/controls';
+import { waitUntilStored } from '../steps/storage';
 
 const THREAD = { route: 'Thread', params: { applicationId: '1' } };
 const SERVER_ERROR = { status: 500, code: 'server_error' };
@@ -85,9 +85,7 @@ describe('sending', () => {
     api.refuse('createMessage', SERVER_ERROR);
     await submitText('Bis Donnerstag!');
     await fireEvent.changeText(await findInput(), 'Noch etwas');
-    await waitFor(async () =>
-      expect(await AsyncStorage.getItem('bleibe.v1.drafts')).toContain('Noch etwas'),
-    );
+    await waitUntilStored('Noch etwas');
 
     await restartApp();
     await navigateTo(THREAD.route, THREAD.params);

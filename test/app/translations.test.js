@@ -5,7 +5,7 @@ import { createApplication } from '../fixtures/applications';
 import { createOwnListing } from '../fixtures/ownListings';
 import { createMessage, TRANSLATIONS } from '../fixtures/replies';
 import { renderApp } from '../renderApp';
-import { pressButton } from '../steps/controls';
+import { pressButton, waitUntilLoaded } from '../steps/controls';
 
 const GERMAN_TEXT = 'Bitte klingeln Sie im Hinterhaus.';
 const params = { applicationId: '1', listingId: '1' };
@@ -45,6 +45,7 @@ test.each([
   },
 ])('translates a $source.sourceKind and keeps the original', async ({ route, state, source }) => {
   const { api } = await renderApp({ route, params, state });
+  await waitUntilLoaded();
 
   await pressButton('Translate');
 

@@ -23,30 +23,29 @@ export async function offersFilled(context) {
 export async function purchaseStates(context) {
   const { capture, t } = context;
   const page = await openPaywall(context, 'buyer@bleibe.example');
-  const pressButton = (name) => page.getByRole('button', { name }).last().click();
-  const pressBuy = () => pressButton(/9[.,]99/);
+  const pressBuy = () => pressButton(page, /9[.,]99/);
 
   async function captureText(key, name) {
     await page.getByText(t(key)).waitFor();
     await capture(page, name);
   }
 
-  await pressButton(t('billing.restore'));
+  await pressButton(page, t('billing.restore'));
   await captureText('billing.notices.nothingToRestore', 'nothing-to-restore');
   await pressBuy();
   await captureText('billing.titles.pending', 'pending');
-  await pressButton('Fail purchase');
+  await pressButton(page, 'Fail purchase');
   await captureText('billing.titles.failed', 'failed');
-  await pressButton(t('common.retry'));
+  await pressButton(page, t('common.retry'));
   await pressBuy();
-  await pressButton('Report store unavailable');
+  await pressButton(page, 'Report store unavailable');
   await captureText('billing.titles.unavailable', 'unavailable');
-  await pressButton(t('common.retry'));
+  await pressButton(page, t('common.retry'));
   await failRequests(page, '/billing/purchases');
   await pressBuy();
-  await pressButton('Complete purchase');
+  await pressButton(page, 'Complete purchase');
   await captureText('billing.titles.unreported', 'unreported');
   await restoreRequests(page);
-  await pressButton(t('common.retry'));
+  await pressButton(page, t('common.retry'));
   await captureText('billing.titles.confirmed', 'confirmed');
 }

@@ -37,3 +37,9 @@ export async function pickDateValue(label, value) {
 export function waitUntilHidden(text) {
   return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }
+
+export function waitUntilLoaded() {
+  return waitFor(() =>
+    expect(screen.queryAllByRole('progressbar', { name: /^Loading/ })).toEqual([]),
+  );
+}

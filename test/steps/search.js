@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
 /** Waits until the latest request of `operationId` has at least the parameters of `expectedQuery`. */

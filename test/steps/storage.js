@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
-export async function readDeviceStorage() {
-  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  return entries.flat().join('\n');
+/** Synchronous, because with fake timers an async `waitFor` callback resolves inside an `act`. */
+export function readDeviceStorage() {
+  return Object.entries(AsyncStorage.__INTERNAL_MOCK_STORAGE__).flat().join('\n');
 }
 
 /** The stored slices and the query cache are written with a delay. */
-export async function waitUntilStored(pattern) {
-  await waitFor(async () => expect(await readDeviceStorage()).toMatch(pattern));
+export function waitUntilStored(pattern) {
+  return waitFor(() => expect(readDeviceStorage()).toMatch(pattern));
 }

@@ -14,6 +14,8 @@ import { readSignInCode, signInByApi } from './apiClient.js';
 import { CACHE_DIRECTORY, SERVER_DIRECTORY } from './paths.js';
 
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+// Node does not retry a request on an idle connection that the server is just closing.
+const UVICORN_ARGUMENTS = ['dev.asgi:application', '--port', '0', '--timeout-keep-alive', '600'];
 const SEED_SOURCE_PATTERNS = ['bleibe/*/migrations/*.py', 'dev/{seed,management}/**/*.{py,json}'];
 
 /** Starts uvicorn on a free loopback port, with its own copy of the demo data. */
@@ -21,7 +23,7 @@ export async function startServer({ environment } = {}) {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'bleibe-data-'));
   await cp(await ensureSeededDirectory(), dataDirectory, { recursive: true });
 
-  const uvicorn = spawn(PYTHON_PATH, ['-m', 'uvicorn', 'dev.asgi:application', '--port', '0'], {
+  const uvicorn = spawn(PYTHON_PATH, ['-m', 'uvicorn', ...UVICORN_ARGUMENTS], {
     ...getProcessOptions(dataDirectory, environment),
     stdio: ['ignore', 'ignore', 'pipe'],
   });
