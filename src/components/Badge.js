@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A status pill. In a column, pass `className="self-start"` to keep it as wide as its label. */
-export function Badge({ label, icon, tone = 'neutral', className }) {
+export function Badge({ label, icon, iconColor, tone = 'neutral', className }) {
   const { color, fillClassName } = tones[tone];
   return (
     <View
@@ -16,7 +16,7 @@ export function Badge({ label, icon, tone = 'neutral', className }) {
         className,
       )}
     >
-      {icon && <Icon name={icon} size="small" color={color} />}
+      {icon && <Icon name={icon} size="small" color={iconColor ?? color} />}
       <Text variant="caption" weight="medium" color={color} className="shrink">
         {label}
       </Text>

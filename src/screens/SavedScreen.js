@@ -13,8 +13,7 @@ export function SavedScreen({ navigation, route }) {
   const { t } = useTranslation();
   const section = route.params?.section ?? 'homes';
   const openSearch = () => navigation.navigate('Search');
-  const openFilters = (filters) =>
-    navigation.navigate('Search', { request: { id: Date.now(), filters } });
+  const openFilters = (filters) => navigation.navigate('Search', { filters });
   return (
     <Screen>
       <ScreenHeader isTab title={t('tabs.Saved')} />

@@ -15,7 +15,7 @@ import { useMapSwitch } from '../features/search/useMapSwitch';
 import { useSearch } from '../features/search/useSearch';
 import { useDisclosure } from '../hooks/useDisclosure';
 
-/** The route parameter `request`, `{ id, filters }`, replaces the current search. */
+/** The route parameter `filters` replaces the current search. */
 export function SearchScreen({ navigation, route }) {
   const { t } = useTranslation();
   const search = useSearch();
@@ -26,46 +26,38 @@ export function SearchScreen({ navigation, route }) {
     (listingId) => navigation.navigate('ListingDetail', { listingId }),
     [navigation],
   );
-  const request = route.params?.request;
+  const requestedFilters = route.params?.filters;
   const replaceFilters = useEffectEvent(search.replaceFilters);
 
   useEffect(() => {
-    if (request) replaceFilters(request.filters);
-  }, [request]);
+    if (requestedFilters) replaceFilters(requestedFilters);
+  }, [requestedFilters]);
 
   function openFilter(name) {
     setFilterName(name);
     filterSheet.open();
   }
 
-  const header = (
-    <SearchHeader
-      search={search}
-      isCompact={isMapShown}
-      onOpenFilter={openFilter}
-      action={<NotificationBell onPress={() => navigation.navigate('Notifications')} />}
-    />
-  );
+  const bell = <NotificationBell onPress={() => navigation.navigate('Notifications')} />;
+  const manageSearches = () => navigation.navigate('Saved', { section: 'searches' });
   return (
     <Screen statusBarStyle="light">
-      {isMapShown ? (
-        <>
-          {header}
-          <SearchMap search={search} onOpenListing={openListing} />
-        </>
-      ) : (
-        // The key starts a requested search at the top of its results.
+      {/* The list stays mounted under the map, which keeps its scroll position. */}
+      <View collapsable={false} aria-hidden={isMapShown} className="flex-1">
         <SearchResultList
-          key={request?.id}
           search={search}
-          header={header}
+          header={<SearchHeader search={search} onOpenFilter={openFilter} action={bell} />}
+          action={<SaveSearchButton search={search} onManage={manageSearches} />}
           onOpenListing={openListing}
         />
+      </View>
+      {isMapShown && (
+        <View collapsable={false} className="absolute size-full bg-page">
+          <SearchHeader isCompact search={search} onOpenFilter={openFilter} />
+          <SearchMap search={search} onOpenListing={openListing} />
+        </View>
       )}
-      <View
-        pointerEvents="box-none"
-        className="absolute inset-x-gutter bottom-gap flex-row justify-center gap-2"
-      >
+      <View pointerEvents="box-none" className="absolute inset-x-gutter bottom-gap items-center">
         <Button
           isPill
           size="compact"
@@ -73,10 +65,6 @@ export function SearchScreen({ navigation, route }) {
           icon={isMapShown ? 'format-list-bulleted' : 'map-outline'}
           label={isMapShown ? t('search.list') : t('search.map')}
           onPress={toggleMap}
-        />
-        <SaveSearchButton
-          search={search}
-          onManage={() => navigation.navigate('Saved', { section: 'searches' })}
         />
       </View>
       <StatusBarBackdrop />

@@ -22,6 +22,7 @@ export function SaveSearchButton({ search, onManage }) {
   const creation = useCreateSavedSearch();
   const { filters, origin } = search;
   const isSaved = !origin && isSearchSaved(filters, savedSearches);
+  const isCityRequired = origin || Object.keys(buildFilterParams({ filters })).length === 0;
 
   function handleSaved() {
     playSuccessHaptic();
@@ -37,38 +38,41 @@ export function SaveSearchButton({ search, onManage }) {
     });
   }
 
-  function saveSearch() {
-    const params = buildFilterParams({ filters });
-    if (origin || Object.keys(params).length === 0) {
-      showToast({
-        message: origin ? t('alerts.positionNotStored') : t('alerts.filterRequired'),
-        isError: true,
-        actionLabel: t('alerts.chooseCity'),
-        onAction: cityPicker.open,
-      });
-      return;
-    }
+  function saveFilters(savedFilters) {
+    const params = buildFilterParams({ filters: savedFilters });
     creation.mutate(params, { onSuccess: handleSaved, onError: handleFailure });
   }
 
-  // The button floats over the results, where a disabled one would be unreadable.
-  if (!isOnline && !isSaved) return null;
+  function saveWithCity(city) {
+    search.selectCity(city);
+    saveFilters({ ...filters, city, country: city.country });
+  }
+
+  function handlePress() {
+    if (isSaved) onManage();
+    else if (isCityRequired) cityPicker.open();
+    else saveFilters(filters);
+  }
+
   return (
     <>
       <Button
         isPill
         size="compact"
-        variant={isSaved ? 'secondary' : 'primary'}
+        variant={isSaved ? 'secondary' : 'tinted'}
         icon={isSaved ? 'bell-check-outline' : 'bell-plus-outline'}
         label={isSaved ? t('alerts.saved') : t('alerts.save')}
         isBusy={creation.isPending}
-        onPress={isSaved ? onManage : saveSearch}
+        isDisabled={!isOnline && !isSaved}
+        onPress={handlePress}
         className="shrink"
       />
       <CityPicker
         isVisible={cityPicker.isVisible}
         onClose={cityPicker.close}
-        onSelect={search.selectCity}
+        title={t('alerts.save')}
+        subtitle={origin ? t('alerts.positionNotStored') : t('alerts.filterRequired')}
+        onSelect={saveWithCity}
         recentCities={search.recentCities}
       />
     </>

@@ -136,7 +136,7 @@ function CitySearch({ country, recentCities = [], shortcuts, onSelect }) {
  * A sheet that finds a city by any spelling, and closes itself after `onSelect(city)`. `country`
  * limits the results. `shortcuts` (a node) and `recentCities` show until the user types.
  */
-export function CityPicker({ isVisible, onClose, onSelect, ...searchProps }) {
+export function CityPicker({ isVisible, onClose, onSelect, title, subtitle, ...searchProps }) {
   const { t } = useTranslation();
 
   function handleSelect(city) {
@@ -145,7 +145,13 @@ export function CityPicker({ isVisible, onClose, onSelect, ...searchProps }) {
   }
 
   return (
-    <Sheet isFullHeight isVisible={isVisible} onClose={onClose} title={t('cities.choose')}>
+    <Sheet
+      isFullHeight
+      isVisible={isVisible}
+      onClose={onClose}
+      title={title ?? t('cities.choose')}
+      subtitle={subtitle}
+    >
       <CitySearch {...searchProps} onSelect={handleSelect} />
     </Sheet>
   );

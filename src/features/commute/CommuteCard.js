@@ -12,10 +12,8 @@ import { TRAVEL_MODE_ICONS } from './travelModes';
 
 function CommuteRow({ commute: { place, minutes, distanceKm }, onPress }) {
   const { t } = useTranslation();
-  const { formatNumber, joinParts } = useFormatters();
-  const distance = t('units.kilometers', {
-    value: formatNumber(distanceKm, { maximumFractionDigits: 1 }),
-  });
+  const { formatDistance, joinParts } = useFormatters();
+  const distance = formatDistance(distanceKm);
   const texts =
     minutes === null
       ? {

@@ -10,6 +10,7 @@ import { useFormField, useFormValue } from '../../components/form/FormProvider';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { COUNTRIES } from '../../constants/countries';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDraft } from '../drafts/useDraft';
@@ -18,8 +19,6 @@ import { PinPicker } from '../map/PinPicker';
 import { useSaveCommutePlace } from './commuteMutations';
 import { commutePlaceSchema, createFormValues, createRequestBody } from './commutePlaceSchema';
 import { TRAVEL_MODE_ICONS, TRAVEL_MODES } from './travelModes';
-
-const COUNTRIES = commutePlaceSchema.shape.country.unwrap().options;
 
 function TravelModeField() {
   const { t } = useTranslation();

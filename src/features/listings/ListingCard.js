@@ -15,13 +15,12 @@ const SKELETON_CARD_COUNT = 3;
 
 function ListingFacts({ listing }) {
   const { t } = useTranslation();
-  const { formatDate, formatNumber, joinParts } = useFormatters();
+  const { formatDate, formatDistance, joinParts } = useFormatters();
   const { formatLocation } = useListingTexts();
   const { availableFrom, availableUntil, distanceKm } = listing;
   const facts = [
     formatLocation(listing),
-    distanceKm !== null &&
-      t('units.kilometers', { value: formatNumber(distanceKm, { maximumFractionDigits: 1 }) }),
+    distanceKm !== null && formatDistance(distanceKm),
     availableFrom > toIsoDate(new Date())
       ? t('listings.availableFrom', { date: formatDate(availableFrom) })
       : t('listings.availableNow'),
@@ -56,6 +55,7 @@ export function ListingCard({ listing, onPress, action }) {
             <Badge
               tone="surface"
               icon="check-decagram"
+              iconColor="success"
               label={t('listings.registrationPossible')}
             />
           </View>

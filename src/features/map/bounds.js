@@ -31,6 +31,13 @@ export function getBoundsCenter({ south, west, north, east }) {
   };
 }
 
+/** Moves `bounds` south until `point` lies above the lowest `heightRatio` of their height. */
+export function shiftBoundsBelow(bounds, point, heightRatio) {
+  const { south, north } = bounds;
+  const latOffset = Math.min(point.lat - (south + (north - south) * heightRatio), 0);
+  return { ...bounds, south: south + latOffset, north: north + latOffset };
+}
+
 export function getBoundsAround({ lat, lng }, radiusKm) {
   const latRadius = radiusKm / KM_PER_DEGREE_LAT;
   const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { ChoiceField } from '../../components/form/ChoiceField';
@@ -15,6 +15,8 @@ import { HOME_TYPE_ICONS, HOME_TYPES } from '../listings/homeTypes';
 const COUNTRY_OPTIONS = [null, ...COUNTRIES];
 const RADIUS_OPTIONS_KM = [2, 5, 10, 25, 50];
 const MIN_ROOM_OPTIONS = [1, 2, 3, 4];
+// At this screen width and the default text size, the longest label just fits half a row.
+const MIN_TWO_COLUMN_WIDTH = 350;
 
 // Chips wrap; four country names do not fit one segmented row in every language.
 function CountryField() {
@@ -41,10 +43,8 @@ function CountryField() {
 
 function RadiusField() {
   const { t } = useTranslation();
-  const options = RADIUS_OPTIONS_KM.map((value) => ({
-    value,
-    label: t('units.kilometers', { value }),
-  }));
+  const { formatDistance } = useFormatters();
+  const options = RADIUS_OPTIONS_KM.map((value) => ({ value, label: formatDistance(value) }));
   return <ChoiceField name="radiusKm" label={t('search.fields.radiusKm')} options={options} />;
 }
 
@@ -106,6 +106,18 @@ function AreaField({ className }) {
   );
 }
 
+/** Side by side, a wrapped label would push its input below the other one. */
+function RentAndAreaFields() {
+  const { width, fontScale } = useWindowDimensions();
+  const className = width / fontScale < MIN_TWO_COLUMN_WIDTH ? 'w-full' : 'flex-1';
+  return (
+    <View className="flex-row flex-wrap gap-gap">
+      <RentField className={className} />
+      <AreaField className={className} />
+    </View>
+  );
+}
+
 function RoomsField() {
   const { t } = useTranslation();
   const options = [
@@ -142,10 +154,7 @@ export function AllFilterFields({ isNearMe }) {
     <>
       {isNearMe ? <RadiusField /> : <CountryField />}
       <TypesField />
-      <View className="flex-row flex-wrap gap-gap">
-        <RentField className="grow basis-32" />
-        <AreaField className="grow basis-32" />
-      </View>
+      <RentAndAreaFields />
       <RoomsField />
       <MoveInField />
       <SwitchField

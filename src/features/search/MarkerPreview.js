@@ -42,7 +42,7 @@ function ListingGroup({ marker, filterParams, onOpenListing, onClose }) {
   const { t } = useTranslation();
   const query = useMarkerListings(filterParams, marker);
   return (
-    <View className="h-96 shrink overflow-hidden rounded-t-sheet border-t border-border bg-surface">
+    <View className="h-3/5 overflow-hidden rounded-t-sheet border-t border-border bg-surface">
       <View className="flex-row items-center border-b border-border pe-1 ps-gutter">
         <Text role="heading" variant="label" className="flex-1">
           {t('search.homeCount', { count: marker.count, countText: marker.count })}

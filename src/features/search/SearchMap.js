@@ -9,16 +9,20 @@ import {
   COUNTRY_BOUNDS,
   getBoundsAround,
   normalizeBounds,
+  shiftBoundsBelow,
 } from '../map/bounds';
 import { MapFrame } from '../map/MapFrame';
 import { MarkerPreview } from './MarkerPreview';
 import { buildFilterParams } from './searchParams';
 import { useListingMap } from './searchQueries';
 import { getPointKey, useMapMarkers } from './useMapMarkers';
+import { useMarkerSelection } from './useMarkerSelection';
 import { useResultCountValues } from './useResultCountValues';
 
 const CITY_RADIUS_KM = 9;
 const CIRCLE_MARGIN_FACTOR = 1.1;
+// The share of the map's height that the tallest `MarkerPreview` covers, with a margin.
+const PREVIEW_CLEARANCE_RATIO = 0.68;
 
 function getSearchBounds({ origin, filters: { city, country, radiusKm } }) {
   if (origin) return getBoundsAround(origin, radiusKm * CIRCLE_MARGIN_FACTOR);
@@ -42,18 +46,25 @@ function MapStatus({ query }) {
 function AreaMap({ search, initialBounds, onOpenListing }) {
   const mapRef = useRef(null);
   const [bounds, setBounds] = useState(initialBounds);
-  const [selectedPointKey, setSelectedPointKey] = useState(null);
   const filterParams = buildFilterParams(search);
   const query = useListingMap(filterParams, normalizeBounds(bounds));
-  const selectedMarker = query.data?.markers.find(
-    (marker) => getPointKey(marker) === selectedPointKey,
-  );
-  const clearSelection = () => setSelectedPointKey(null);
+  const { selectedMarker, selectMarker, clearSelection } = useMarkerSelection(filterParams);
+
+  function openMarker(marker) {
+    selectMarker(marker);
+    mapRef.current.showBounds(shiftBoundsBelow(bounds, marker, PREVIEW_CLEARANCE_RATIO));
+  }
+
+  function openCluster(cluster) {
+    clearSelection();
+    mapRef.current.showBounds(cluster.bounds);
+  }
+
   const markers = useMapMarkers({
     content: query.data,
-    selectedPointKey,
-    onPressMarker: (marker) => setSelectedPointKey(getPointKey(marker)),
-    onPressCluster: (cluster) => mapRef.current.showBounds(cluster.bounds),
+    selectedMarker,
+    onPressMarker: openMarker,
+    onPressCluster: openCluster,
   });
 
   return (
@@ -71,7 +82,7 @@ function AreaMap({ search, initialBounds, onOpenListing }) {
         <MapStatus query={query} />
         {selectedMarker && (
           <MarkerPreview
-            key={selectedPointKey}
+            key={getPointKey(selectedMarker)}
             marker={selectedMarker}
             filterParams={filterParams}
             onOpenListing={onOpenListing}

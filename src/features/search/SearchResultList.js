@@ -1,12 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { memo, useRef } from 'react';
+import { hashKey } from '@tanstack/react-query';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { Skeleton, SkeletonGroup } from '../../components/feedback/Skeleton';
 import { PagedList } from '../../components/layout/PagedList';
 import { Text } from '../../components/Text';
-import { colors } from '../../styles/tokens';
 import { ListingCard, ListingCardsSkeleton } from '../listings/ListingCard';
 import { SaveButton } from '../saved/SaveButton';
 import { buildListParams, getActiveFilterNames } from './searchParams';
@@ -27,12 +28,17 @@ const SearchResult = memo(function SearchResult({ listing, onOpen }) {
 function ResultCount({ query }) {
   const { t } = useTranslation();
   const getCountValues = useResultCountValues();
-  if (query.isPlaceholderData) {
-    return <ActivityIndicator aria-label={t('common.loading')} color={colors.brand} />;
+  if (query.isLoading || query.isPlaceholderData) {
+    return (
+      <SkeletonGroup className="py-1">
+        <Skeleton className="h-3.5 w-24 rounded" />
+      </SkeletonGroup>
+    );
   }
+  if (!query.data) return null;
   return (
-    <Text variant="label" aria-live="polite" className="shrink">
-      {query.data && t('search.homeCount', getCountValues(query.data.pages[0]))}
+    <Text variant="label" aria-live="polite">
+      {t('search.homeCount', getCountValues(query.data.pages[0]))}
     </Text>
   );
 }
@@ -49,11 +55,22 @@ function NoMatches({ search }) {
   return <EmptyState icon="magnify" message={t('search.noMatches')} {...action} />;
 }
 
-/** `header` scrolls away with the results. `onOpenListing` must be stable between renders. */
-export function SearchResultList({ search, header, onOpenListing }) {
-  const query = useSearchResults(buildListParams(search));
+/**
+ * `header` scrolls away with the results, and `action` sits beside their count. `onOpenListing`
+ * must be stable between renders.
+ */
+export function SearchResultList({ search, header, action, onOpenListing }) {
+  const params = buildListParams(search);
+  const paramsKey = hashKey([params]);
+  const query = useSearchResults(params);
   const listRef = useRef(null);
   useScrollToTop(listRef);
+
+  // The map and a saved search change the parameters while the list is scrolled.
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [paramsKey]);
+
   return (
     <PagedList
       ref={listRef}
@@ -61,9 +78,12 @@ export function SearchResultList({ search, header, onOpenListing }) {
       header={
         <>
           {header}
-          <View className="-mb-2.5 flex-row items-center justify-between gap-gap px-gutter">
-            <ResultCount query={query} />
-            <SortButton search={search} />
+          <View className="flex-row items-center gap-2 px-gutter pt-1">
+            <View className="min-h-touch grow justify-center">
+              <ResultCount query={query} />
+              <SortButton search={search} />
+            </View>
+            {action}
           </View>
         </>
       }

@@ -7,6 +7,9 @@ import { RadioRow } from '../../components/RadioRow';
 import { Text } from '../../components/Text';
 import { useDisclosure } from '../../hooks/useDisclosure';
 
+// The result count above the button belongs to its touch target.
+const HIT_SLOP = { top: 22, bottom: 4 };
+
 export function SortButton({ search: { sort, sortOptions, changeSort } }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
@@ -22,11 +25,12 @@ export function SortButton({ search: { sort, sortOptions, changeSort } }) {
         role="button"
         aria-label={t('search.sortBy')}
         aria-valuetext={t(`search.sorts.${sort}`)}
+        hitSlop={HIT_SLOP}
         onPress={sheet.open}
-        className="min-h-touch shrink flex-row items-center gap-1 active:opacity-60"
+        className="flex-row items-center gap-0.5 active:opacity-60"
       >
-        <Icon name="swap-vertical" />
-        <Text weight="medium" className="shrink">
+        <Icon name="swap-vertical" size="small" color="muted-strong" />
+        <Text weight="medium" color="muted-strong" className="shrink">
           {t(`search.sorts.${sort}`)}
         </Text>
       </Pressable>

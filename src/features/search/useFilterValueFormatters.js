@@ -6,9 +6,9 @@ import { useFormatters } from '../../i18n/useFormatters';
 /** Returns, by filter name, the function that words an active filter's value. */
 export function useFilterValueFormatters(country) {
   const { t } = useTranslation();
-  const { formatArea, formatDate, formatMoney, joinParts } = useFormatters();
+  const { formatArea, formatDate, formatDistance, formatMoney, joinParts } = useFormatters();
   return {
-    radiusKm: (value) => t('units.kilometers', { value }),
+    radiusKm: formatDistance,
     types: (types) => joinParts(types.map((type) => t(`homeTypes.${type}`))),
     maxWarmRent: (amount) =>
       t('search.atMost', { value: formatMoney(amount, getCurrency(country)) }),

@@ -2,17 +2,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { ClusterMarker, PriceMarker } from './MapMarkers';
+import { useResultCountValues } from './useResultCountValues';
 
 export function getPointKey({ lat, lng }) {
   return `${lat},${lng}`;
 }
 
 /** Converts the API's map `content` to the `markers` of a `MapView`. */
-export function useMapMarkers({ content, selectedPointKey, onPressMarker, onPressCluster }) {
+export function useMapMarkers({ content, selectedMarker, onPressMarker, onPressCluster }) {
   const { t } = useTranslation();
   const { formatMoney, formatNumber, joinParts } = useFormatters();
-  const formatHomeCount = (count) =>
-    t('search.homeCount', { count, countText: formatNumber(count) });
+  const getCountValues = useResultCountValues();
+  const formatHomeCount = (totalCount) => t('search.homeCount', getCountValues({ totalCount }));
+  const selectedPointKey = selectedMarker && getPointKey(selectedMarker);
 
   function convertMarker(marker) {
     const { count, verdict } = marker;
@@ -42,5 +44,11 @@ export function useMapMarkers({ content, selectedPointKey, onPressMarker, onPres
   }
 
   if (!content) return [];
-  return [...content.markers.map(convertMarker), ...content.clusters.map(convertCluster)];
+  const otherMarkers = content.markers.filter((marker) => getPointKey(marker) !== selectedPointKey);
+  // The last marker is drawn on top.
+  return [
+    ...content.clusters.map(convertCluster),
+    ...otherMarkers.map(convertMarker),
+    ...(selectedMarker ? [convertMarker(selectedMarker)] : []),
+  ];
 }

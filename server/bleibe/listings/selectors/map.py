@@ -18,9 +18,9 @@ from bleibe.listings.selectors.search import load_published_listings
 # A viewport spans between this many cells and half as many. A price marker is wider than high.
 MAX_CELL_ROW_COUNT = 10
 MAX_CELL_COLUMN_COUNT = 6
-# The share of a phone's viewport that one cluster covers.
+# The share of a phone's viewport that one cluster covers in height, and one price in width.
 CLUSTER_HEIGHT_RATIO = 1 / 14
-CLUSTER_WIDTH_RATIO = 1 / 8
+MARKER_WIDTH_RATIO = 2 / 9
 # A taller viewport holds too many points to load, so the database groups it by tile.
 MAX_POINT_GROUPING_LAT_SPAN = 1.0
 # Smaller than the grid, so that the closest zoom separates all points.
@@ -119,7 +119,7 @@ def _merge_overlapping_cells(
 ) -> list[list[ListingGroup]]:
     """Join cells whose centers lie so close to a shared edge that one would hide the other."""
     min_lat_gap = (viewport.north - viewport.south) * CLUSTER_HEIGHT_RATIO
-    min_lng_gap = (viewport.east - viewport.west) * CLUSTER_WIDTH_RATIO
+    min_lng_gap = (viewport.east - viewport.west) * MARKER_WIDTH_RATIO
     cells_by_center = {_combine_groups(cell): cell for cell in cells}
     merged_cells: dict[ListingGroup, list[ListingGroup]] = defaultdict(list)
     for center in sorted(cells_by_center, key=lambda group: -group.listing_count):
