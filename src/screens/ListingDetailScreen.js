@@ -12,7 +12,6 @@ import { GalleryLayout } from '../features/listingDetail/GalleryLayout';
 import { ListingDetails, ListingOverview } from '../features/listingDetail/ListingBody';
 import { DetailsSkeleton, ListingSkeleton } from '../features/listingDetail/ListingSkeleton';
 import { useListing } from '../features/listings/listingQueries';
-import { useListingTexts } from '../features/listings/useListingTexts';
 import { SaveButton } from '../features/saved/SaveButton';
 import { ReportListingButton } from '../features/safety/ReportListingButton';
 
@@ -37,7 +36,6 @@ function MissingListing({ query, onBack }) {
 
 export function ListingDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatHeadline } = useListingTexts();
   const query = useListing(route.params.listingId);
   const listing = query.data;
 
@@ -63,7 +61,7 @@ export function ListingDetailScreen({ navigation, route }) {
   return (
     <GalleryLayout
       key={listing.id}
-      title={formatHeadline(listing)}
+      listing={listing}
       action={
         <>
           <ReportListingButton listing={listing} />

@@ -10,14 +10,12 @@ import { GalleryLayout } from '../features/listingDetail/GalleryLayout';
 import { ListingDetails, ListingOverview } from '../features/listingDetail/ListingBody';
 import { DetailsSkeleton, ListingSkeleton } from '../features/listingDetail/ListingSkeleton';
 import { useListing } from '../features/listings/listingQueries';
-import { useListingTexts } from '../features/listings/useListingTexts';
 import { ReviewDecision } from '../features/review/ReviewDecision';
 import { ListingChanges } from '../features/safety/ListingChanges';
 import { ReviewSignals } from '../features/safety/ReviewSignals';
 
 export function ReviewListingScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatHeadline } = useListingTexts();
   const query = useListing(route.params.listingId);
   const { data: listing, isPlaceholderData } = query;
   const isDeleted = query.error?.status === 404;
@@ -47,7 +45,7 @@ export function ReviewListingScreen({ navigation, route }) {
 
   return (
     <GalleryLayout
-      title={formatHeadline(listing)}
+      listing={listing}
       footer={!isPlaceholderData && <ReviewDecision listing={listing} onDecided={handleDecided} />}
       onRefresh={query.refetch}
     >

@@ -41,12 +41,10 @@ describe('listing', () => {
     expect(await screen.findByText(/further photos will load/)).toBeOnTheScreen();
   });
 
-  test('shows the district in place of the street', async () => {
+  test('shows the city in place of the street', async () => {
     await openListing();
 
-    expect(
-      await screen.findByText('Neukölln, Berlin · street shown after you apply'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Berlin · street shown after you apply')).toBeOnTheScreen();
   });
 
   test('marks only the approximate area on the map', async () => {

@@ -9,7 +9,12 @@ export function ImageViewer({ images, index, isVisible, onClose, closeLabel }) {
     <Modal visible={isVisible} onRequestClose={onClose}>
       <View className="flex-1 bg-text">
         <Image source={images[index]} contentFit="contain" style={StyleSheet.absoluteFill} />
-        <ImageViewerHeader onClose={onClose} closeLabel={closeLabel} />
+        <ImageViewerHeader
+          index={index}
+          imageCount={images.length}
+          onClose={onClose}
+          closeLabel={closeLabel}
+        />
       </View>
     </Modal>
   );

@@ -13,12 +13,14 @@ import { useDocuments } from '../documents/documentQueries';
 import { useStandardLetter } from '../letters/letterQueries';
 import { useListingTexts } from '../listings/useListingTexts';
 import { useProfile } from '../profile/profileQueries';
+import { useIsSuspended } from '../safety/useIsSuspended';
 import { ApplySheet } from './ApplySheet';
 
-function getApplyState(listing, profile) {
+function getApplyState({ listing, profile, isSuspended }) {
   if (listing.isOwn) return 'own';
   if (listing.applicationId) return 'applied';
   if (!listing.isAvailable) return 'unavailable';
+  if (isSuspended) return 'suspended';
   return profile?.canApply === false ? 'incompleteProfile' : 'open';
 }
 
@@ -30,7 +32,8 @@ export function ApplyBar({ listing }) {
   const isOnline = useIsOnline();
   const sheet = useDisclosure();
   const profileQuery = useProfile();
-  const applyState = getApplyState(listing, profileQuery.data);
+  const isSuspended = useIsSuspended();
+  const applyState = getApplyState({ listing, profile: profileQuery.data, isSuspended });
 
   // Loaded before the sheet opens, so that it can be sent at once.
   useStandardLetter(listing.id, { isEnabled: applyState === 'open' && profileQuery.isSuccess });
@@ -66,20 +69,34 @@ export function ApplyBar({ listing }) {
     },
   };
 
+  const noticePropsByState = {
+    unavailable: {
+      tone: 'neutral',
+      icon: 'home-off-outline',
+      message: t('errors.listing_unavailable'),
+    },
+    suspended: { tone: 'danger', message: t('errors.account_suspended') },
+  };
+
   return (
     <Footer>
       <OfflineBanner message={applyState === 'open' ? t('apply.offline') : undefined} />
-      {applyState === 'unavailable' ? (
-        <Notice tone="neutral" icon="home-off-outline" message={t('errors.listing_unavailable')} />
+      {applyState in noticePropsByState ? (
+        <Notice {...noticePropsByState[applyState]} />
       ) : (
-        <View className="flex-row items-center gap-4">
+        <View className="flex-row items-center gap-gap">
           <View accessible className="min-w-[30%] max-w-[45%]">
             <Text variant="heading">{formatWarmRent(listing)}</Text>
             <Text variant="caption" color="muted">
               {t('apply.warmPerMonth')}
             </Text>
           </View>
-          <Button key={applyState} isPill className="flex-1" {...buttonPropsByState[applyState]} />
+          <Button
+            key={applyState}
+            isPill
+            className="flex-1 !px-gap"
+            {...buttonPropsByState[applyState]}
+          />
         </View>
       )}
       <ApplySheet

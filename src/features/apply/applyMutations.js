@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { useApi } from '../../api/ApiContext';
 import { CreateApplicationResponse } from '../../api/generated/schemas';
 import { playSuccessHaptic } from '../../utils/haptics';
+import { ACCOUNT_QUERY_KEY } from '../account/accountQueries';
 import { DOCUMENTS_QUERY_KEY } from '../documents/documentQueries';
 import { draftDiscarded } from '../drafts/draftsSlice';
 import { letterDraftDiscarded } from '../letters/letterDraftsSlice';
@@ -48,10 +49,15 @@ export function useSendApplication(listingId) {
       );
       invalidateQueries([listingQueryKey, ['applications']]);
     },
-    // A refusal means that the listing, the profile or a document has changed on the server.
+    // A refusal means that the listing, account, profile or a document has changed on the server.
     onError: (error) => {
       if (error.isTransient) return;
-      invalidateQueries([listingQueryKey, PROFILE_QUERY_KEY, DOCUMENTS_QUERY_KEY]);
+      invalidateQueries([
+        listingQueryKey,
+        ACCOUNT_QUERY_KEY,
+        PROFILE_QUERY_KEY,
+        DOCUMENTS_QUERY_KEY,
+      ]);
     },
     meta: { hasInlineError: true },
   });

@@ -12,6 +12,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAccount } from '../account/accountQueries';
 import { noteChanged, selectNote } from './letterDraftsSlice';
 import { useGenerateLetter, useIsGeneratingLetter } from './letterMutations';
+import { useHasUnusedNote } from './useHasUnusedNote';
 
 const QUOTA_ERROR_CODE = 'letter_quota_exceeded';
 
@@ -24,6 +25,7 @@ export function LetterWriter({ listingId, onQuotaExceeded }) {
   const note = useSelector((state) => selectNote(state, listingId));
   const generation = useGenerateLetter(listingId);
   const isGenerating = useIsGeneratingLetter(listingId);
+  const hasUnusedNote = useHasUnusedNote(listingId);
   const isNoteTooLong = note.trim().length > MAX_NOTE_LENGTH;
 
   function generateLetter() {
@@ -52,6 +54,11 @@ export function LetterWriter({ listingId, onQuotaExceeded }) {
           onChangeText={(text) => dispatch(noteChanged({ listingId, note: text }))}
           className="max-h-28"
         />
+        {hasUnusedNote && (
+          <Text variant="caption" color="muted" aria-live="polite">
+            {t('letters.noteUnused')}
+          </Text>
+        )}
       </View>
       {isNoteTooLong && (
         <Notice
@@ -60,7 +67,7 @@ export function LetterWriter({ listingId, onQuotaExceeded }) {
         />
       )}
       <Button
-        variant="tinted"
+        variant={hasUnusedNote ? 'primary' : 'tinted'}
         icon="creation"
         label={t('letters.write')}
         detail={hasQuota ? t('letters.quota', { remainingQuota, monthlyQuota }) : undefined}

@@ -2,7 +2,8 @@ import { createSlice } from '@reduxjs/toolkit';
 
 /**
  * `letter` is null until the user edits or replaces the standard letter. `previousLetters` holds
- * what each generated letter replaced, the newest last.
+ * what each generated letter replaced, the newest last. A generated letter's `sourceNote` is the
+ * note that it was written from.
  */
 const EMPTY_DRAFT = { note: '', letter: null, previousLetters: [] };
 
@@ -35,6 +36,10 @@ const letterDraftsSlice = createSlice({
   selectors: {
     selectNote: (state, listingId) => (state[listingId] ?? EMPTY_DRAFT).note,
     selectLetter: (state, listingId) => (state[listingId] ?? EMPTY_DRAFT).letter,
+    selectHasUnusedNote: (state, listingId) => {
+      const { note, letter } = state[listingId] ?? EMPTY_DRAFT;
+      return note.trim() !== '' && note.trim() !== letter?.sourceNote;
+    },
     selectCanUndo: (state, listingId) => state[listingId]?.previousLetters.length > 0,
   },
 });
@@ -47,4 +52,5 @@ export const {
   generationUndone,
   letterDraftDiscarded,
 } = letterDraftsSlice.actions;
-export const { selectNote, selectLetter, selectCanUndo } = letterDraftsSlice.selectors;
+export const { selectNote, selectLetter, selectHasUnusedNote, selectCanUndo } =
+  letterDraftsSlice.selectors;

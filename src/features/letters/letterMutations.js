@@ -33,7 +33,7 @@ export function useGenerateLetter(listingId) {
       // A letter that arrives after sign-out must not reach the next user's drafts.
       if (getAccount()?.id !== accountId) return;
       const letter = createLetter(response, { source: 'ai', language });
-      dispatch(letterGenerated({ listingId, letter }));
+      dispatch(letterGenerated({ listingId, letter: { ...letter, sourceNote: note.trim() } }));
       const { remainingQuota } = response;
       queryClient.setQueryData(ACCOUNT_QUERY_KEY, { ...getAccount(), remainingQuota });
     },

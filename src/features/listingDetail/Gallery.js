@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { Badge } from '../../components/Badge';
 import { DirectionView } from '../../components/Direction';
 import { Photo } from '../../components/Photo';
+import { PhotoCounter } from '../../components/PhotoCounter';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useServices } from '../../services/ServicesContext';
 
@@ -68,7 +68,6 @@ export function Gallery({ photos, isLoading = false }) {
   const pagerRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(0);
   const selectedIndex = Math.max(Math.min(pageIndex, photos.length - 1), 0);
-  const hasSeveralPhotos = photos.length > 1;
 
   function selectPhoto(index) {
     setPageIndex(index);
@@ -104,15 +103,13 @@ export function Gallery({ photos, isLoading = false }) {
             </Pressable>
           ))}
         </ScrollView>
-        {hasSeveralPhotos && (
-          <Badge
-            tone="overlay"
-            label={`${selectedIndex + 1} / ${photos.length}`}
-            className="absolute bottom-gap end-gutter"
-          />
-        )}
+        <PhotoCounter
+          index={selectedIndex}
+          count={photos.length}
+          className="absolute bottom-gap end-gutter"
+        />
       </View>
-      {(hasSeveralPhotos || isLoading) && (
+      {(photos.length > 1 || isLoading) && (
         <Thumbnails photos={photos} selectedIndex={selectedIndex} onSelect={selectPhoto} />
       )}
       {viewer.isVisible && (

@@ -9,6 +9,7 @@ import { BackButton } from '../../components/layout/ScreenHeader';
 import { Text } from '../../components/Text';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { colors } from '../../styles/tokens';
+import { useListingTexts } from '../listings/useListingTexts';
 import { useGallerySize } from './Gallery';
 
 const BAR_HEIGHT = 56;
@@ -31,9 +32,10 @@ const styles = StyleSheet.create({
 
 /**
  * A screen whose `children` start with a `Gallery` under the status bar. The back button and
- * `action` float over it, and a bar with `title` fades in behind them as it scrolls away.
+ * `action` float over it, and a bar that names `listing` fades in as it scrolls away.
  */
-export function GalleryLayout({ title, action, footer, onRefresh, children }) {
+export function GalleryLayout({ listing, action, footer, onRefresh, children }) {
+  const { formatHomeType, formatLocation } = useListingTexts();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
   const fadeEndOffset = useGallerySize().height - insets.top - BAR_HEIGHT;
@@ -68,8 +70,11 @@ export function GalleryLayout({ title, action, footer, onRefresh, children }) {
         <View className="flex-row items-center gap-1 px-gap" style={styles.controls}>
           <BackButton variant="floating" />
           <Animated.View aria-hidden style={{ flex: 1, opacity, pointerEvents: 'none' }}>
-            <Text variant="heading" numberOfLines={1}>
-              {title}
+            <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+              {formatHomeType(listing)}
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {formatLocation(listing)}
             </Text>
           </Animated.View>
           {action}

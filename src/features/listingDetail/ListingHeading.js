@@ -12,11 +12,13 @@ function Address({ listing }) {
   const { t } = useTranslation();
   const { joinParts } = useFormatters();
   const { formatLocation } = useListingTexts();
-  const { street, postcode, city } = listing;
+  const { street, postcode, district, city, localizedCity } = listing;
+  // The headline above already names the district.
+  const area = district ? localizedCity : formatLocation(listing);
   // The postal address stays German, as a map app or a taxi driver needs it.
   const parts = street
     ? [`${street}, ${[postcode, city].filter(Boolean).join(' ')}`]
-    : [formatLocation(listing), !listing.isOwn && t('listingDetail.streetHidden')];
+    : [area, !listing.isOwn && t('listingDetail.streetHidden')];
   return (
     <Text selectable color="muted">
       {joinParts(parts)}
