@@ -43,6 +43,27 @@ def user_client(create_client, user):
 
 
 @pytest.fixture
+def moderator(db):
+    return UserFactory(is_moderator=True)
+
+
+@pytest.fixture
+def moderator_client(create_client, moderator):
+    return create_client(moderator)
+
+
+@pytest.fixture
+def seeker_client(create_client, application):
+    """A client of the seeker of the `application` fixture, which the test package defines."""
+    return create_client(application.seeker)
+
+
+@pytest.fixture
+def lister_client(create_client, application):
+    return create_client(application.listing.owner)
+
+
+@pytest.fixture
 def published_events(monkeypatch):
     """Record `(user_id, event)` for each event that reaches the channel layer.
 

@@ -22,6 +22,7 @@ const QUERY_KEY_ROOTS = {
     'badges',
   ],
   'listing.state': ['ownListings', 'listing'],
+  'moderation.queue': ['reviewQueue', 'reportQueue'],
 };
 
 const ALL_QUERY_KEY_ROOTS = Object.values(QUERY_KEY_ROOTS).flat();

@@ -65,7 +65,8 @@ EXPORT_TABLES = (
     ExportTable("received_messages", Message, "recipient"),
     ExportTable("notifications", Notification, "user"),
     # Reports about the user, and blocks of the user, would expose whoever made them.
-    ExportTable("reports", Report, "reporter"),
+    # `content` is the reported user's text, such as an applicant's letter.
+    ExportTable("reports", Report, "reporter", omitted_columns=("content",)),
     ExportTable("blocks", Block, "blocker"),
     ExportTable("sanctions", Sanction, "user"),
 )

@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from bleibe.profiles.fields import OptionalTextField
+from bleibe.core.serializers import OptionalTextField
 
 
 class OperatorLinksSerializer(serializers.Serializer[Any]):

@@ -1,3 +1,5 @@
+from rest_framework import status
+
 from bleibe.core.errors import ApiError
 
 
@@ -17,24 +19,24 @@ class TooManyAttemptsError(ApiError):
 
 
 class MailUnavailableError(ApiError):
-    status_code = 503
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
     code = "mail_unavailable"
     message = "The code could not be mailed. Try again shortly."
 
 
 class PlusRequiredError(ApiError):
-    status_code = 402
+    status_code = status.HTTP_402_PAYMENT_REQUIRED
     code = "plus_required"
     message = "This feature is part of Bleibe Plus."
 
 
 class AccountSuspendedError(ApiError):
-    status_code = 403
+    status_code = status.HTTP_403_FORBIDDEN
     code = "account_suspended"
     message = "This account is suspended."
 
 
 class ContactUnavailableError(ApiError):
-    status_code = 403
+    status_code = status.HTTP_403_FORBIDDEN
     code = "contact_unavailable"
     message = "You cannot contact this person."

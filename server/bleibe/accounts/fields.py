@@ -7,6 +7,7 @@ from rest_framework import serializers
 
 from bleibe.accounts.models import MAX_DISPLAY_NAME_LENGTH, MAX_EMAIL_LENGTH, normalize_email
 from bleibe.accounts.sign_in import CODE_LENGTH
+from bleibe.core.text import convert_digits_to_ascii, remove_format_characters
 
 NAME_PUNCTUATION = " -.,'’"
 
@@ -16,7 +17,7 @@ class EmailAddressField(serializers.EmailField):
         super().__init__(max_length=MAX_EMAIL_LENGTH)
 
     def to_internal_value(self, data: Any) -> str:
-        return normalize_email(_remove_format_characters(super().to_internal_value(data)))
+        return normalize_email(remove_format_characters(super().to_internal_value(data)))
 
 
 class SignInCodeField(serializers.CharField):
@@ -28,11 +29,11 @@ class SignInCodeField(serializers.CharField):
         super().__init__(max_length=20)
 
     def to_internal_value(self, data: Any) -> str:
-        text = _remove_format_characters(super().to_internal_value(data))
+        text = remove_format_characters(super().to_internal_value(data))
         digits = "".join(text.replace("-", "").split())
         if len(digits) != CODE_LENGTH or not digits.isdecimal():
             self.fail("invalid_format")
-        return "".join(str(unicodedata.decimal(digit)) for digit in digits)
+        return convert_digits_to_ascii(digits)
 
 
 class LatinNameField(serializers.CharField):
@@ -44,7 +45,7 @@ class LatinNameField(serializers.CharField):
         super().__init__(max_length=MAX_DISPLAY_NAME_LENGTH, **kwargs)
 
     def to_internal_value(self, data: Any) -> str:
-        text = _remove_format_characters(super().to_internal_value(data))
+        text = remove_format_characters(super().to_internal_value(data))
         name = " ".join(unicodedata.normalize("NFC", text).split())
         # Some accents, as in Yoruba names, have no precomposed form.
         letters = [
@@ -59,8 +60,3 @@ class LatinNameField(serializers.CharField):
 
 def _is_latin_letter(character: str) -> bool:
     return character.isalpha() and unicodedata.name(character, "").startswith("LATIN ")
-
-
-def _remove_format_characters(text: str) -> str:
-    """Remove invisible characters, such as the direction marks of a right-to-left keyboard."""
-    return "".join(character for character in text if unicodedata.category(character) != "Cf")

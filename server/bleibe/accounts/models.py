@@ -40,6 +40,9 @@ class User(AbstractBaseUser):
     USERNAME_FIELD = "email"
 
     class Meta:
+        indexes = [
+            models.Index(name="user_moderators", fields=["id"], condition=Q(is_moderator=True))
+        ]
         constraints = [
             models.CheckConstraint(
                 name="user_email_is_lowercase", condition=Q(email=Lower("email"))
@@ -53,6 +56,10 @@ class User(AbstractBaseUser):
     @property
     def is_suspended(self) -> bool:
         return self.suspended_at is not None
+
+    @property
+    def can_moderate(self) -> bool:
+        return self.is_moderator and not self.is_suspended
 
     @property
     def has_plus(self) -> bool:

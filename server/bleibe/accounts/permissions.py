@@ -8,4 +8,4 @@ from bleibe.accounts.models import User
 class IsModerator(BasePermission):
     def has_permission(self, request: Request, view: APIView) -> bool:
         user = request.user
-        return isinstance(user, User) and user.is_moderator and not user.is_suspended
+        return isinstance(user, User) and user.can_moderate

@@ -17,7 +17,7 @@ class AccountSerializer(serializers.Serializer[User]):
     email = serializers.CharField()
     displayName = serializers.SerializerMethodField("get_display_name")
     language = serializers.ChoiceField(Language.choices)
-    isModerator = serializers.BooleanField(source="is_moderator")
+    isModerator = serializers.BooleanField(source="can_moderate")
     plan = serializers.SerializerMethodField("get_plan")
     planExpiresAt = serializers.SerializerMethodField("get_plan_expiry")
     remainingQuota = serializers.SerializerMethodField(

@@ -6,6 +6,11 @@ from django.db.models import Q
 from bleibe.accounts.models import Plan, User
 
 
+def lock_account(*, user_id: int) -> None:
+    """Lock the user's row until commit, so that parallel requests cannot pass a limit together."""
+    User.objects.select_for_update().get(pk=user_id)
+
+
 def update_account(*, user: User, changes: dict[str, Any]) -> None:
     """Write only the fields in `changes`, so that a concurrent plan or quota change survives."""
     for field_name, value in changes.items():

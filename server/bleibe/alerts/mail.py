@@ -4,7 +4,6 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import timedelta
 from functools import cache
-from typing import Any
 
 from babel.numbers import format_currency, format_decimal
 from django.db import transaction
@@ -16,11 +15,12 @@ from bleibe.alerts.unsubscribe import build_unsubscribe_url
 from bleibe.applications.models import ListingSnapshot
 from bleibe.core.catalogs import load_catalog
 from bleibe.listings.models import Listing
-from bleibe.outbox.services import queue_mail
+from bleibe.outbox.models import QueuedMail
+from bleibe.outbox.services import queue_mails
 
 # The first match is mailed at once. Later ones collect until this interval has passed.
 MIN_MAIL_INTERVAL = timedelta(minutes=15)
-MAX_LISTED_HOME_COUNT = 10
+MAX_DESCRIPTION_COUNT = 10
 USER_BATCH_SIZE = 100
 
 
@@ -72,41 +72,40 @@ def _queue_batch(*, user_ids: Sequence[int]) -> None:
             # Another worker or a deletion came between. The next run takes what is left.
             transaction.set_rollback(True)
             return
-        for mail in mails:
-            queue_mail(**mail)
+        queue_mails(mails)
         searches.filter(user__in=listings_by_user).update(last_mailed_at=timezone.now())
 
 
-def _render_mail(*, user: User, descriptions: Sequence[str]) -> dict[str, Any]:
-    """Return the arguments of `queue_mail`."""
+def _render_mail(*, user: User, descriptions: Sequence[str]) -> QueuedMail:
     catalog = load_catalog("alerts", user.language)
     unsubscribe_url = build_unsubscribe_url(user_id=user.pk)
     paragraphs = [
         catalog.format_text("mail_introduction"),
-        *descriptions[:MAX_LISTED_HOME_COUNT],
+        *descriptions[:MAX_DESCRIPTION_COUNT],
         catalog.format_text("mail_open_app"),
         f"{catalog.format_text('mail_unsubscribe')}\n{unsubscribe_url}",
     ]
-    return {
-        "user_id": user.pk,
-        "subject": catalog.format_plural("mail_subject", count=len(descriptions)),
-        "body": "\n\n".join(paragraphs),
-        "unsubscribe_url": unsubscribe_url,
-    }
+    return QueuedMail(
+        user_id=user.pk,
+        subject=catalog.format_plural("mail_subject", count=len(descriptions)),
+        body="\n\n".join(paragraphs),
+        unsubscribe_url=unsubscribe_url,
+        is_bulk=True,
+    )
 
 
 def _describe_listing(listing: Listing, language: str) -> str:
     catalog = load_catalog("alerts", language)
-    locale = catalog.language
-    home = ListingSnapshot.from_listing(listing)
+    locale = catalog.locale
+    snapshot = ListingSnapshot.from_listing(listing)
     headline = catalog.format_text(
-        f"home_{home.type}",
-        rooms=format_decimal(home.rooms, locale=locale),
-        location=", ".join(filter(None, [home.district, home.city.get_name(locale)])),
+        f"home_{snapshot.type}",
+        rooms=format_decimal(snapshot.rooms, locale=locale),
+        location=", ".join(filter(None, [snapshot.district, snapshot.city.get_name(language)])),
     )
     facts = catalog.format_text(
         "home_facts",
-        area=format_decimal(home.area_m2, locale=locale),
-        rent=format_currency(home.warm_rent, home.currency, locale=locale),
+        area=format_decimal(snapshot.area_m2, locale=locale),
+        rent=format_currency(snapshot.warm_rent, snapshot.currency, locale=locale),
     )
     return f"{headline}\n{facts}"

@@ -4,6 +4,7 @@ from typing import Any
 from django.db import transaction
 
 from bleibe.accounts.models import User
+from bleibe.accounts.services import lock_account
 from bleibe.alerts.errors import SavedSearchLimitError
 from bleibe.alerts.models import MAX_SAVED_SEARCH_COUNT, TYPE_SEPARATOR, SavedSearch
 from bleibe.city_stats.models import HomeType
@@ -13,8 +14,7 @@ from bleibe.listings.selectors.filters import SearchFilters
 @transaction.atomic
 def save_search(*, user: User, filters: SearchFilters) -> tuple[SavedSearch, bool]:
     """Return the user's search with `filters`, and whether this call created it."""
-    # The lock on the user's row keeps parallel requests from passing the checks together.
-    User.objects.select_for_update().get(pk=user.pk)
+    lock_account(user_id=user.pk)
     columns = build_filter_columns(filters)
     if existing_search := user.saved_searches.filter(filters_key=columns["filters_key"]).first():
         return existing_search, False
@@ -30,6 +30,7 @@ def set_mail_enabled(*, saved_search: SavedSearch, is_mail_enabled: bool) -> Non
 
 def disable_alert_mail(*, user: User) -> None:
     user.saved_searches.update(is_mail_enabled=False)
+    user.queued_mails.filter(is_bulk=True).delete()
 
 
 def build_filter_columns(filters: SearchFilters) -> dict[str, Any]:

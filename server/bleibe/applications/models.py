@@ -7,6 +7,7 @@ from django.db import models
 from django.utils import timezone
 
 from bleibe.city_stats.models import HomeType
+from bleibe.geography.addresses import format_address
 from bleibe.geography.countries import Country
 from bleibe.geography.places import City, load_place_table
 from bleibe.listings.models import MAX_DISTRICT_LENGTH, MAX_STREET_LENGTH, Listing
@@ -141,7 +142,7 @@ class ListingSnapshot(models.Model):
 
     @property
     def address(self) -> str:
-        return f"{self.street}, {self.postcode} {self.city.name}"
+        return format_address(street=self.street, postcode=self.postcode, city=self.city)
 
     @property
     def warm_rent(self) -> Decimal:

@@ -5,7 +5,7 @@ from rest_framework import serializers
 from bleibe.commute.models import MAX_LABEL_LENGTH, CommutePlace, TravelMode
 from bleibe.commute.selectors import Commute
 from bleibe.core.pagination import PageSerializer
-from bleibe.core.serializers import IdField
+from bleibe.core.serializers import IdField, OptionalChoiceField, OptionalTextField
 from bleibe.geography.countries import Country
 from bleibe.listings.serializers.fields import LatitudeField, LongitudeField
 
@@ -43,14 +43,10 @@ class CommutePlaceSerializer(serializers.Serializer[CommutePlace]):
     id = IdField()
     label = serializers.CharField()  # type: ignore[assignment]
     mode = serializers.ChoiceField(choices=TravelMode.choices)
-    country = serializers.ChoiceField(choices=Country.choices, allow_null=True)
-    postcode = serializers.CharField(allow_null=True)
+    country = OptionalChoiceField(choices=Country.choices)
+    postcode = OptionalTextField()
     lat = serializers.FloatField()
     lng = serializers.FloatField()
-
-    def to_representation(self, instance: CommutePlace) -> dict[str, Any]:
-        location = {"country": instance.country or None, "postcode": instance.postcode or None}
-        return super().to_representation(instance) | location
 
 
 class CommutePlacePageSerializer(PageSerializer):

@@ -4,18 +4,20 @@ from typing import Any
 from django.db import transaction
 
 from bleibe.accounts.models import User
+from bleibe.accounts.services import lock_account
 from bleibe.commute.errors import CommutePlaceLimitError
 from bleibe.commute.models import MAX_PLACE_COUNT, CommutePlace
 from bleibe.core.errors import InvalidFieldError
-from bleibe.geography.countries import is_well_formed_postcode, normalize_postcode
-from bleibe.geography.errors import InvalidPostcodeError
+from bleibe.geography.countries import (
+    normalize_postcode,
+    validate_postcode_field,
+)
 from bleibe.geography.selectors import get_places
 
 
 @transaction.atomic
 def create_commute_place(*, user: User, values: Mapping[str, Any]) -> CommutePlace:
-    # The lock on the user's row keeps parallel requests from passing the check together.
-    User.objects.select_for_update().get(pk=user.pk)
+    lock_account(user_id=user.pk)
     if user.commute_places.count() >= MAX_PLACE_COUNT:
         raise CommutePlaceLimitError
     return user.commute_places.create(**resolve_location(values))
@@ -35,12 +37,7 @@ def resolve_location(values: Mapping[str, Any]) -> dict[str, Any]:
     if "postcode" not in values:
         return dict(values)
     country, postcode = values["country"], normalize_postcode(values["postcode"])
-    if not is_well_formed_postcode(country, postcode):
-        raise InvalidFieldError(
-            field_name="postcode",
-            code=InvalidPostcodeError.code,
-            message=InvalidPostcodeError.message,
-        )
+    validate_postcode_field(country, postcode)
     places = get_places(country=country, postcode=postcode)
     if not places:
         raise InvalidFieldError(

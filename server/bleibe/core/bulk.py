@@ -3,6 +3,8 @@ from typing import Any
 from django.db import connection
 from django.db.models import F, Model, QuerySet, Value
 
+DELETION_BATCH_SIZE = 1000
+
 
 def insert_from_query(model: type[Model], source: QuerySet[Any], **columns: F | Value) -> None:
     """Insert one `model` row for each row of `source`, as a single `INSERT ... SELECT`.
@@ -16,3 +18,9 @@ def insert_from_query(model: type[Model], source: QuerySet[Any], **columns: F | 
     column_names = ", ".join(map(connection.ops.quote_name, columns))
     with connection.cursor() as cursor:
         cursor.execute(f"INSERT INTO {table_name} ({column_names}) {select_sql}", parameters)
+
+
+def delete_in_batches(rows: QuerySet[Any]) -> None:
+    """Use one transaction for each batch, so that the write lock is held briefly."""
+    while ids := list(rows.values_list("pk", flat=True)[:DELETION_BATCH_SIZE]):
+        rows.model.objects.filter(pk__in=ids).delete()

@@ -16,6 +16,11 @@ class Catalog:
     language: str
     templates: dict[str, str]
 
+    @property
+    def locale(self) -> str:
+        """The Babel locale for numbers and dates. Plain "en" puts the month before the day."""
+        return "en_GB" if self.language == Language.ENGLISH else self.language
+
     def format_text(self, key: str, /, **values: object) -> str:
         """Fill the `{placeholder}` fields of the template `key`. Values are inserted verbatim."""
         return self.templates[key].format(**values)
@@ -28,8 +33,5 @@ class Catalog:
 
 @cache
 def load_catalog(app_label: str, language: str) -> Catalog:
-    """Return the catalog of `app_label` in `language`, or in English if it has no such file."""
     path = Path(apps.get_app_config(app_label).path, "catalogs", f"{language}.json")
-    if language != Language.ENGLISH and not path.exists():
-        return load_catalog(app_label, Language.ENGLISH)
     return Catalog(language=str(language), templates=json.loads(path.read_text(encoding="utf-8")))

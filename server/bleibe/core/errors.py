@@ -1,5 +1,7 @@
 from typing import Any, TypedDict
 
+from rest_framework import status
+
 
 class FieldError(TypedDict):
     code: str
@@ -13,7 +15,7 @@ class ApiError(Exception):
     API's field names.
     """
 
-    status_code = 400
+    status_code: int = status.HTTP_400_BAD_REQUEST
     code = "bad_request"
     message = "The request is malformed."
 
@@ -52,7 +54,7 @@ class InvalidCursorError(ApiError):
 
 
 class UnauthenticatedError(ApiError):
-    status_code = 401
+    status_code = status.HTTP_401_UNAUTHORIZED
     code = "unauthenticated"
     message = "The session token is missing, expired or revoked."
 
@@ -61,30 +63,30 @@ class UnauthenticatedError(ApiError):
 
 
 class ForbiddenError(ApiError):
-    status_code = 403
+    status_code = status.HTTP_403_FORBIDDEN
     code = "forbidden"
     message = "This account may not perform the action."
 
 
 class NotFoundError(ApiError):
-    status_code = 404
+    status_code = status.HTTP_404_NOT_FOUND
     code = "not_found"
     message = "Not found."
 
 
 class BodyTooLargeError(ApiError):
-    status_code = 413
+    status_code = status.HTTP_413_REQUEST_ENTITY_TOO_LARGE
     code = "body_too_large"
     message = "The request body is too large."
 
 
 class ServerError(ApiError):
-    status_code = 500
+    status_code = status.HTTP_500_INTERNAL_SERVER_ERROR
     code = "server_error"
     message = "The server failed to handle the request."
 
 
 class ServiceUnavailableError(ApiError):
-    status_code = 503
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
     code = "service_unavailable"
     message = "The service is temporarily unavailable."

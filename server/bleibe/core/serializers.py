@@ -1,5 +1,6 @@
 import re
 from decimal import Decimal
+from functools import cache
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -36,14 +37,26 @@ class MoneyField(serializers.DecimalField):
         )
 
 
-class OptionalChoiceField(serializers.ChoiceField):
-    """An output field for a column with choices, whose blank value is null in JSON."""
+class BlankAsNullMixin(serializers.Field[Any, Any, Any, Any]):
+    """For a text column, whose empty string is null in JSON."""
 
-    def __init__(self, choices: Any, **kwargs: Any) -> None:
-        super().__init__(choices, allow_null=True, **kwargs)
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, allow_null=True, **kwargs)
 
-    def to_representation(self, value: str) -> Any:
-        return value or None
+    def run_validation(self, data: Any = serializers.empty) -> Any:
+        return super().run_validation(data) or ""
+
+    def get_attribute(self, instance: Any) -> Any:
+        return super().get_attribute(instance) or None
+
+
+class OptionalTextField(BlankAsNullMixin, serializers.CharField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(allow_blank=True, **kwargs)
+
+
+class OptionalChoiceField(BlankAsNullMixin, serializers.ChoiceField):
+    pass
 
 
 class FieldErrorSerializer(serializers.Serializer[Any]):
@@ -64,6 +77,25 @@ def validate_input(
     partial: bool = False,
 ) -> dict[str, Any]:
     """Return the validated `data`, keyed by each field's `source`, or raise a 400."""
-    serializer = serializer_class(data=data, partial=partial)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    try:
+        return dict(_get_shared_serializer(serializer_class, partial).run_validation(data))
+    except serializers.ValidationError as error:
+        raise serializers.ValidationError(serializers.as_serializer_error(error)) from None
+
+
+def serialize_output(
+    serializer_class: type[serializers.Serializer[Any]], instance: object
+) -> dict[str, Any]:
+    """Return `serializer_class(instance).data`, sooner, for a serializer without context."""
+    return _get_shared_serializer(serializer_class, False).to_representation(instance)
+
+
+@cache
+def _get_shared_serializer(
+    serializer_class: type[serializers.Serializer[Any]], partial: bool
+) -> serializers.Serializer[Any]:
+    """Each new serializer deep-copies its fields, which costs more than most validations.
+
+    The instance holds no request's data, so threads can share it.
+    """
+    return serializer_class(partial=partial)

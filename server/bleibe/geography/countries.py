@@ -1,7 +1,10 @@
 import re
-import unicodedata
 
 from django.db import models
+
+from bleibe.core.errors import InvalidFieldError
+from bleibe.core.text import convert_digits_to_ascii, remove_format_characters
+from bleibe.geography.errors import InvalidPostcodeError
 
 
 class Country(models.TextChoices):
@@ -23,13 +26,23 @@ COUNTRY_PREFIX_PATTERN = re.compile(r"^(?:DE?|AT?|CH)-?(?=\d)", re.IGNORECASE)
 
 def normalize_postcode(text: str) -> str:
     """Return `text` with ASCII digits and without spaces, direction marks or a country prefix."""
-    visible_text = "".join(
-        str(unicodedata.decimal(character, character))
-        for character in text
-        if not character.isspace() and unicodedata.category(character) != "Cf"
-    )
-    return COUNTRY_PREFIX_PATTERN.sub("", visible_text)
+    visible_text = "".join(remove_format_characters(text).split())
+    return COUNTRY_PREFIX_PATTERN.sub("", convert_digits_to_ascii(visible_text))
 
 
 def is_well_formed_postcode(country: str, postcode: str) -> bool:
     return len(postcode) == POSTCODE_LENGTHS[country] and postcode.isascii() and postcode.isdigit()
+
+
+def validate_postcode_field(country: str, postcode: str) -> None:
+    if not is_well_formed_postcode(country, postcode):
+        raise InvalidFieldError(
+            field_name="postcode",
+            code=InvalidPostcodeError.code,
+            message=InvalidPostcodeError.message,
+        )
+
+
+def apply_german_spelling(text: str, *, country: str) -> str:
+    """Swiss Standard German has no "ß"."""
+    return text.replace("ß", "ss") if country == Country.CH else text

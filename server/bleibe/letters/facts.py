@@ -4,6 +4,8 @@ from dataclasses import dataclass, replace
 from datetime import date
 from decimal import Decimal
 
+from bleibe.geography.countries import apply_german_spelling
+
 
 @dataclass(frozen=True, kw_only=True)
 class ListingFacts:
@@ -58,9 +60,9 @@ class Letter:
 
 
 def apply_regional_spelling(letter: Letter, facts: LetterFacts) -> Letter:
-    """Swiss Standard German has no "ß". The applicant's name stays as it is on their ID."""
-    if facts.listing.country != "CH":
-        return letter
-    name = facts.applicant.name
-    parts = [part.replace("ß", "ss") for part in letter.german_text.split(name)]
+    """The applicant's name stays as it is on their ID."""
+    name, country = facts.applicant.name, facts.listing.country
+    parts = [
+        apply_german_spelling(part, country=country) for part in letter.german_text.split(name)
+    ]
     return replace(letter, german_text=name.join(parts))

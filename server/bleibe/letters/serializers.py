@@ -2,8 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from bleibe.core.serializers import IdField
-from bleibe.profiles.fields import OptionalTextField
+from bleibe.core.serializers import IdField, OptionalTextField
 
 MAX_SEEKER_NOTE_LENGTH = 600
 

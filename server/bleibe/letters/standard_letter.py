@@ -20,8 +20,6 @@ GERMAN_LOCALE_BY_COUNTRY: dict[str, str] = {
     Country.AT: "de_AT",
     Country.CH: "de_CH",
 }
-# The plain "en" locale puts the month before the day.
-LOCALE_BY_LANGUAGE: dict[str, str] = {Language.ENGLISH: "en_GB"}
 
 
 def build_standard_letter(facts: LetterFacts) -> Letter:
@@ -32,9 +30,7 @@ def build_standard_letter(facts: LetterFacts) -> Letter:
     translation = None
     if facts.translation_language:
         catalog = load_catalog("letters", facts.translation_language)
-        translation = _render_letter(
-            facts, catalog, LOCALE_BY_LANGUAGE.get(catalog.language, catalog.language)
-        )
+        translation = _render_letter(facts, catalog, catalog.locale)
     return apply_regional_spelling(Letter(german_text=german_text, translation=translation), facts)
 
 

@@ -9,6 +9,7 @@ from django.db.models.functions import Cast, Round
 from django.utils import timezone
 
 from bleibe.city_stats.models import HomeType
+from bleibe.geography.addresses import format_address
 from bleibe.geography.countries import Country
 from bleibe.geography.places import City
 from bleibe.geography.points import Point
@@ -95,15 +96,17 @@ SEARCH_COLUMNS = (
     "approximate_lng",
     "published_at",
 )
+# The columns that a map reads from every row. SQLite reaches an index's early columns sooner.
+MAP_COLUMNS = ("state", "available_until", "approximate_lat", "approximate_lng", "country")
 
 
-def build_search_index(name: str, *key_columns: str) -> models.Index:
-    """Index the published listings by `key_columns`, covering every search filter."""
+def build_search_index(name: str, *key_columns: str, **lookups: str) -> models.Index:
+    """Index the published listings with `lookups` by `key_columns`, covering every filter."""
     covered_columns = [column for column in SEARCH_COLUMNS if column not in key_columns]
     return models.Index(
         name=name,
         fields=[*key_columns, *covered_columns],
-        condition=Q(state=ListingState.PUBLISHED),
+        condition=Q(state=ListingState.PUBLISHED, **lookups),
     )
 
 
@@ -162,10 +165,15 @@ class Listing(models.Model):
         indexes = (
             build_search_index("listing_search_newest", "published_at", "id"),
             build_search_index("listing_search_rent", "warm_rent_cents", "id"),
+            # Otherwise a search in a small country would skip past Germany's listings.
+            build_search_index("listing_search_at_newest", "published_at", "id", country="AT"),
+            build_search_index("listing_search_at_rent", "warm_rent_cents", "id", country="AT"),
+            build_search_index("listing_search_ch_newest", "published_at", "id", country="CH"),
+            build_search_index("listing_search_ch_rent", "warm_rent_cents", "id", country="CH"),
             build_search_index("listing_search_city_newest", "city_id", "published_at", "id"),
             build_search_index("listing_search_city_rent", "city_id", "warm_rent_cents", "id"),
             build_search_index("listing_search_point", "approximate_lat", "approximate_lng"),
-            build_search_index("listing_search_tile", "tile_row", "tile_column"),
+            build_search_index("listing_search_tile", "tile_row", "tile_column", *MAP_COLUMNS),
             models.Index(
                 name="listing_review_queue",
                 fields=["submitted_at", "id"],
@@ -202,13 +210,16 @@ class Listing(models.Model):
     def get_content(self) -> dict[str, Any]:
         return {column: getattr(self, column) for column in CONTENT_COLUMNS}
 
+    def list_photo_ids(self) -> list[int]:
+        return list(self.photos.values_list("file_id", flat=True))
+
     @property
     def city(self) -> City | None:
         return None if self.city_id is None else get_city(self.city_id)
 
     @property
     def address(self) -> str:
-        return f"{self.street}, {self.postcode} {self.city.name if self.city else ''}"
+        return format_address(street=self.street, postcode=self.postcode, city=self.city)
 
     @property
     def public_postcode(self) -> str | None:

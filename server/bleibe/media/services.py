@@ -6,6 +6,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from bleibe.accounts.models import User
+from bleibe.accounts.services import lock_account
 from bleibe.media.errors import FileTooLargeError, UploadTotalExceededError
 from bleibe.media.models import MediaFile, MediaKind
 from bleibe.media.processing import process_document, process_photo
@@ -47,9 +48,11 @@ def create_media_file(*, owner: User, media_kind: str, content: bytes) -> MediaF
 
 @transaction.atomic
 def save_within_upload_total(*, media_file: MediaFile) -> None:
-    # The lock on the owner's row keeps parallel uploads from passing the check together.
-    owner = User.objects.select_for_update().get(pk=media_file.owner_id)
-    if get_upload_total_bytes(owner=owner) + media_file.size_bytes > MAX_UPLOAD_TOTAL_BYTES:
+    lock_account(user_id=media_file.owner_id)
+    if (
+        get_upload_total_bytes(owner=media_file.owner) + media_file.size_bytes
+        > MAX_UPLOAD_TOTAL_BYTES
+    ):
         raise UploadTotalExceededError
     media_file.save()
 

@@ -4,6 +4,7 @@ from bleibe.accounts.models import User
 from bleibe.alerts.tasks import schedule_alerts
 from bleibe.core.catalogs import load_catalog
 from bleibe.listings.errors import RevisionConflictError
+from bleibe.listings.events import publish_state_event
 from bleibe.listings.models import Listing
 from bleibe.listings.services.lifecycle import mark_listing_published, mark_listing_rejected
 from bleibe.moderation.errors import OwnListingDecisionError
@@ -11,7 +12,6 @@ from bleibe.moderation.models import Decision, Outcome
 from bleibe.notifications.models import NotificationKind
 from bleibe.notifications.services import create_notifications
 from bleibe.outbox.services import queue_mail
-from bleibe.realtime.events import publish_event
 
 
 @transaction.atomic
@@ -39,14 +39,13 @@ def _require_decidable(*, listing: Listing, moderator: User, revision: int) -> N
 
 
 def _record_decision(*, listing: Listing, moderator: User, outcome: Outcome) -> Decision:
-    photo_ids = list(listing.photos.values_list("file_id", flat=True))
     return Decision.objects.create(
         listing=listing,
         moderator=moderator,
         revision=listing.revision,
         outcome=outcome,
         reason=listing.reject_reason,
-        content=listing.get_content() | {"photo_ids": photo_ids},
+        content=listing.get_content() | {"photo_ids": listing.list_photo_ids()},
     )
 
 
@@ -65,7 +64,4 @@ def _notify_owner(decision: Decision) -> None:
         outcome=decision.outcome,
         listing_id=listing.pk,
     )
-    publish_event(
-        user_ids=[listing.owner_id],
-        event={"type": "listing.state", "id": str(listing.pk), "state": str(listing.state)},
-    )
+    publish_state_event(listing)

@@ -6,11 +6,10 @@ from rest_framework import serializers
 
 from bleibe.city_stats.models import HomeType
 from bleibe.core.pagination import PageSerializer
-from bleibe.core.serializers import IdField, OptionalChoiceField
+from bleibe.core.serializers import IdField, OptionalChoiceField, OptionalTextField
 from bleibe.media.serializers import PhotoSerializer
 from bleibe.notifications.models import NotificationKind, NotificationOutcome
 from bleibe.notifications.selectors import NotificationRow
-from bleibe.profiles.fields import OptionalTextField
 from bleibe.profiles.models import Currency
 
 

@@ -1,11 +1,11 @@
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Iterable, Sequence
 from datetime import timedelta
 
 from django.db.models import F, Q, QuerySet, Value
 from django.utils import timezone
 
 from bleibe.accounts.models import User
-from bleibe.core.bulk import insert_from_query
+from bleibe.core.bulk import delete_in_batches, insert_from_query
 from bleibe.core.errors import NotFoundError
 from bleibe.notifications.models import Notification, NotificationKind
 from bleibe.realtime.events import publish_event
@@ -13,7 +13,6 @@ from bleibe.realtime.events import publish_event
 RETENTION_PERIOD = timedelta(days=90)
 # A listing that matched a month ago is let, and matches are most of the rows.
 MATCH_RETENTION_PERIOD = timedelta(days=30)
-DELETION_BATCH_SIZE = 2000
 
 
 def create_notifications(
@@ -25,29 +24,36 @@ def create_notifications(
     application_id: int | None = None,
     actor_id: int | None = None,
 ) -> None:
-    """Notify each of `user_ids`. Call it inside the transaction of the action that it reports.
-
-    The notification replaces an earlier one of the same `kind` and `application_id`, so a thread
-    or an application has one row with its latest state.
-    """
-    if application_id is not None:
-        Notification.objects.filter(
-            user_id__in=user_ids, kind=kind, application_id=application_id
-        ).delete()
-    created_at = timezone.now()
-    Notification.objects.bulk_create(
-        Notification(
-            user_id=user_id,
-            kind=kind,
-            outcome=outcome,
-            listing_id=listing_id,
-            application_id=application_id,
-            actor_id=actor_id,
-            created_at=created_at,
-        )
-        for user_id in user_ids
+    store_notifications(
+        [
+            Notification(
+                user_id=user_id,
+                kind=kind,
+                outcome=outcome,
+                listing_id=listing_id,
+                application_id=application_id,
+                actor_id=actor_id,
+            )
+            for user_id in user_ids
+        ]
     )
-    _publish_new_event(user_ids=user_ids, kind=kind)
+
+
+def store_notifications(notifications: Sequence[Notification]) -> None:
+    """Call it inside the transaction of the action that `notifications` report.
+
+    Each replaces the user's earlier one of the same kind and application, so a thread or an
+    application has one row with its latest state.
+    """
+    keys = {(row.user_id, row.kind, row.application_id) for row in notifications}
+    earlier_rows = Notification.objects.filter(
+        application_id__in={row.application_id for row in notifications if row.application_id}
+    ).values_list("pk", "user_id", "kind", "application_id")
+    Notification.objects.filter(pk__in=[row[0] for row in earlier_rows if row[1:] in keys]).delete()
+    Notification.objects.bulk_create(notifications)
+    for kind in {row.kind for row in notifications}:
+        user_ids = [row.user_id for row in notifications if row.kind == kind]
+        _publish_new_event(user_ids=user_ids, kind=kind)
 
 
 def create_match_notifications(*, users: QuerySet[User], listing_id: int) -> None:
@@ -67,7 +73,7 @@ def create_match_notifications(*, users: QuerySet[User], listing_id: int) -> Non
     _publish_new_event(user_ids=notifications.values_list("user_id", flat=True), kind=kind)
 
 
-def _publish_new_event(*, user_ids: Iterable[int], kind: NotificationKind) -> None:
+def _publish_new_event(*, user_ids: Iterable[int], kind: str) -> None:
     publish_event(user_ids=user_ids, event={"type": "notification.new", "kind": str(kind)})
 
 
@@ -90,11 +96,16 @@ def mark_application_notifications_read(
     ).update(is_read=True)
 
 
+def mark_new_application_notifications_read(*, application_ids: Collection[int]) -> None:
+    Notification.objects.filter(
+        application_id__in=application_ids, kind=NotificationKind.NEW_APPLICATION
+    ).update(is_read=True)
+
+
 def delete_old_notifications() -> None:
     now = timezone.now()
     old_notifications = Notification.objects.filter(
         Q(created_at__lt=now - RETENTION_PERIOD)
         | Q(kind=NotificationKind.LISTING_MATCH, created_at__lt=now - MATCH_RETENTION_PERIOD)
     )
-    while ids := list(old_notifications.values_list("pk", flat=True)[:DELETION_BATCH_SIZE]):
-        Notification.objects.filter(pk__in=ids).delete()
+    delete_in_batches(old_notifications)

@@ -9,8 +9,17 @@ class QueuedMail(models.Model):
     user = models.ForeignKey(
         settings.AUTH_USER_MODEL, on_delete=models.CASCADE, related_name="queued_mails"
     )
+    # Set if the mail quotes an application, so that it can be cancelled before it is sent.
+    application = models.ForeignKey(
+        "applications.Application", models.CASCADE, null=True, related_name="queued_mails"
+    )
+    # Bulk mail is sent only while no other mail is due.
+    is_bulk = models.BooleanField(default=False)
     subject = models.TextField()
     body = models.TextField()
     unsubscribe_url = models.TextField(blank=True)
     attempt_count = models.PositiveSmallIntegerField(default=0)
-    next_attempt_at = models.DateTimeField(default=timezone.now, db_index=True)
+    next_attempt_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        indexes = (models.Index(name="queued_mail_order", fields=["is_bulk", "next_attempt_at"]),)

@@ -1,4 +1,5 @@
 import logging
+from collections.abc import Sequence
 from datetime import timedelta
 from smtplib import SMTPRecipientsRefused, SMTPResponseException
 
@@ -11,26 +12,32 @@ from bleibe.outbox.models import QueuedMail
 logger = logging.getLogger(__name__)
 
 BATCH_SIZE = 200
+# With a slow mail server, a batch of bulk mail would delay the mail that is queued meanwhile.
+MAX_BATCH_DURATION = timedelta(seconds=10)
 FIRST_RETRY_DELAY = timedelta(minutes=1)
 # The delay doubles after each attempt, so the last one is made after about 34 hours.
 MAX_ATTEMPT_COUNT = 12
 
 
-def queue_mail(*, user_id: int, subject: str, body: str, unsubscribe_url: str = "") -> None:
-    """Queue a plain-text mail. Call it inside the transaction of the action that it reports."""
-    # `subject` may hold users' text, and a header must not contain a line break.
-    QueuedMail.objects.create(
-        user_id=user_id,
-        subject=" ".join(subject.split()),
-        body=body,
-        unsubscribe_url=unsubscribe_url,
+def queue_mail(*, user_id: int, subject: str, body: str, application_id: int | None = None) -> None:
+    queue_mails(
+        [QueuedMail(user_id=user_id, subject=subject, body=body, application_id=application_id)]
     )
+
+
+def queue_mails(mails: Sequence[QueuedMail]) -> None:
+    """Queue plain-text mails. Call it inside the transaction of the action that they report."""
+    for mail in mails:
+        # `subject` may hold users' text, and a header must not contain a line break.
+        mail.subject = " ".join(mail.subject.split())
+    QueuedMail.objects.bulk_create(mails)
 
 
 def send_due_mail() -> None:
     """Send one batch. An unreachable mail server uses up no mail's attempts."""
-    due_mails = QueuedMail.objects.filter(next_attempt_at__lte=timezone.now())
-    mails = list(due_mails.select_related("user").order_by("next_attempt_at", "id")[:BATCH_SIZE])
+    started_at = timezone.now()
+    due_mails = QueuedMail.objects.filter(next_attempt_at__lte=started_at).select_related("user")
+    mails = list(due_mails.order_by("is_bulk", "next_attempt_at", "id")[:BATCH_SIZE])
     if not mails:
         return
     try:
@@ -38,6 +45,8 @@ def send_due_mail() -> None:
             for mail in mails:
                 if _claim_attempt(mail):
                     _send_mail(mail, connection)
+                if timezone.now() - started_at > MAX_BATCH_DURATION:
+                    break
     except OSError as error:
         logger.warning("The connection to the mail server failed: %r", error)
 

@@ -4,9 +4,8 @@ from django.urls import reverse
 from rest_framework import serializers
 
 from bleibe.core.pagination import PageSerializer
-from bleibe.core.serializers import IdField, MoneyField
+from bleibe.core.serializers import IdField, MoneyField, OptionalChoiceField, OptionalTextField
 from bleibe.profiles.completeness import ProfilePart
-from bleibe.profiles.fields import OptionalChoiceField, OptionalTextField
 from bleibe.profiles.models import (
     MAX_ADULT_COUNT,
     MAX_BIO_LENGTH,

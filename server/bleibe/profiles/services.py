@@ -4,6 +4,7 @@ from typing import Any
 from django.db import transaction
 
 from bleibe.accounts.models import User
+from bleibe.accounts.services import lock_account
 from bleibe.core.errors import InvalidFieldError
 from bleibe.media.models import MediaFile, MediaKind
 from bleibe.media.selectors import get_owned_files
@@ -28,8 +29,7 @@ def update_profile(*, user: User, changes: Mapping[str, Any]) -> ApplicantProfil
 @transaction.atomic
 def create_document(*, user: User, kind: str, file_ref: str) -> Document:
     """Attach an upload. Repeating the call with the same `file_ref` adds no second document."""
-    # The lock on the user's row keeps parallel requests from passing the limit together.
-    User.objects.select_for_update().get(pk=user.pk)
+    lock_account(user_id=user.pk)
     [media_file] = get_owned_files(owner=user, file_refs=[file_ref], media_kind=MediaKind.DOCUMENT)
     if user.documents.exclude(media_file=media_file).count() >= MAX_DOCUMENT_COUNT:
         raise DocumentLimitError

@@ -8,8 +8,7 @@ from rest_framework import serializers
 from bleibe.applications.models import MAX_LISTER_NOTE_LENGTH
 from bleibe.applications.threads import ViewingStatus
 from bleibe.core.pagination import PageSerializer
-from bleibe.core.serializers import IdField
-from bleibe.profiles.fields import OptionalTextField
+from bleibe.core.serializers import IdField, OptionalTextField
 from bleibe.replies.models import MAX_CLIENT_ID_LENGTH, MAX_MESSAGE_LENGTH, Message, MessageKind
 from bleibe.replies.ready_replies import ReadyReply, ReadyReplyTopic
 from bleibe.text_signals.detection import detect_payment_signals

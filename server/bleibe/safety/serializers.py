@@ -4,11 +4,10 @@ from rest_framework import serializers
 
 from bleibe.accounts.models import Block
 from bleibe.core.pagination import PageSerializer
-from bleibe.core.serializers import IdField
+from bleibe.core.serializers import IdField, OptionalTextField
 from bleibe.listings.models import MAX_REASON_LENGTH
 from bleibe.listings.serializers.outputs import ListingCardSerializer
 from bleibe.media.serializers import PhotoSerializer
-from bleibe.profiles.fields import OptionalTextField
 from bleibe.safety.models import MAX_COMMENT_LENGTH, Report, ReportReason, ReportSubjectType
 from bleibe.safety.selectors.reports import ReportAction
 from bleibe.safety.selectors.signals import ChangedField

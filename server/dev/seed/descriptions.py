@@ -6,7 +6,7 @@ from babel.dates import format_date
 from babel.numbers import format_decimal
 
 from bleibe.city_stats.models import HomeType
-from bleibe.geography.countries import Country
+from bleibe.geography.countries import apply_german_spelling
 from bleibe.listings.models import Listing
 
 OPENINGS: dict[str, tuple[str, ...]] = {
@@ -89,4 +89,4 @@ def compose_description(listing: Listing, random: Random) -> str:
     )
     features = " ".join(random.sample(FEATURES[listing.type], 3))
     text = f"{opening} {features}\n\n{random.choice(SURROUNDINGS)} {random.choice(CLOSINGS)}"
-    return text.replace("ß", "ss") if listing.country == Country.CH else text
+    return apply_german_spelling(text, country=listing.country)

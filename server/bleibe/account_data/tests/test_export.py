@@ -10,6 +10,7 @@ from bleibe.applications.tests.factories import LETTER, ApplicationFactory
 from bleibe.media.tests.factories import PDF_CONTENT, DocumentFileFactory
 from bleibe.replies.tests.factories import MessageFactory
 from bleibe.safety.tests.factories import ReportFactory
+from bleibe.safety.tests.requests import post_report
 
 pytestmark = pytest.mark.django_db
 
@@ -61,6 +62,17 @@ def test_lister_gets_nothing_about_applicants_and_reporters(download_export):
 
     assert "Weserstraße 12" in content
     assert [text for text in ("Kovalenko", "secret comment", "%PDF") if text in content] == []
+
+
+def test_own_report_is_exported_without_the_reported_letter(create_client, download_export):
+    application = ApplicationFactory()
+    lister = application.listing.owner
+    post_report(create_client(lister), application, comment="Forged payslip")
+
+    reports = download_export(lister)["reports.json"].decode()
+
+    assert "Forged payslip" in reports
+    assert "Kovalenko" not in reports
 
 
 def test_export_holds_no_session_id(user, download_export):

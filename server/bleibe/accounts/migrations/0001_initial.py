@@ -59,6 +59,13 @@ class Migration(migrations.Migration):
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
             ],
             options={
+                "indexes": [
+                    models.Index(
+                        condition=models.Q(("is_moderator", True)),
+                        fields=["id"],
+                        name="user_moderators",
+                    )
+                ],
                 "constraints": [
                     models.CheckConstraint(
                         condition=models.Q(

@@ -5,11 +5,11 @@ from bleibe.listings.tests.factories import ListingFactory
 
 
 @pytest.fixture
-def approve(create_client, django_capture_on_commit_callbacks):
+def approve_listing(create_client, django_capture_on_commit_callbacks):
     """Return a function that approves `listing`, by default a new flat in Berlin."""
     client = create_client(UserFactory(is_moderator=True))
 
-    def approve_listing(listing=None):
+    def post_approval(listing=None):
         listing = listing or ListingFactory(pending=True)
         with django_capture_on_commit_callbacks(execute=True):
             response = client.post(
@@ -19,4 +19,4 @@ def approve(create_client, django_capture_on_commit_callbacks):
         listing.refresh_from_db()
         return listing
 
-    return approve_listing
+    return post_approval

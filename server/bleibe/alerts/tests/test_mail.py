@@ -20,10 +20,12 @@ def list_subjects(user):
     return list(user.queued_mails.order_by("pk").values_list("subject", flat=True))
 
 
-def test_matches_are_batched_into_one_mail(user, search, approve):
+def test_matches_are_batched_into_one_mail(user, search, approve_listing):
     create_saved_search(user, country="DE")
-    approve()
-    approve(ListingFactory(pending=True, type="room", district="", area_m2=14, cold_rent=400))
+    approve_listing()
+    approve_listing(
+        ListingFactory(pending=True, type="room", district="", area_m2=14, cold_rent=400)
+    )
 
     queue_alert_mails()
 
@@ -35,17 +37,17 @@ def test_matches_are_batched_into_one_mail(user, search, approve):
     ]
 
 
-def test_mail_is_in_the_language_of_its_user(approve):
+def test_mail_is_in_the_language_of_its_user(approve_listing):
     user = create_saved_search(UserFactory(language="de")).user
-    approve()
+    approve_listing()
 
     queue_alert_mails()
 
     assert list_subjects(user) == ["Ein neues Angebot passt zu Ihrer Suche"]
 
 
-def test_mail_does_not_reveal_the_street(user, search, approve):
-    approve()
+def test_mail_does_not_reveal_the_street(user, search, approve_listing):
+    approve_listing()
 
     queue_alert_mails()
 
@@ -54,11 +56,11 @@ def test_mail_does_not_reveal_the_street(user, search, approve):
 
 @pytest.mark.parametrize(("elapsed_minutes", "expected_mail_count"), [(14, 1), (16, 2)])
 def test_next_mail_waits_for_15_minutes(
-    user, search, approve, time_machine, elapsed_minutes, expected_mail_count
+    user, search, approve_listing, time_machine, elapsed_minutes, expected_mail_count
 ):
-    approve()
+    approve_listing()
     queue_alert_mails()
-    approve()
+    approve_listing()
     time_machine.move_to(timezone.now() + timedelta(minutes=elapsed_minutes))
 
     queue_alert_mails()
@@ -66,8 +68,8 @@ def test_next_mail_waits_for_15_minutes(
     assert user.queued_mails.count() == expected_mail_count
 
 
-def test_match_is_mailed_once(user, search, approve, time_machine):
-    approve()
+def test_match_is_mailed_once(user, search, approve_listing, time_machine):
+    approve_listing()
     queue_alert_mails()
     time_machine.move_to(timezone.now() + timedelta(hours=1))
 
@@ -76,8 +78,10 @@ def test_match_is_mailed_once(user, search, approve, time_machine):
     assert user.queued_mails.count() == 1
 
 
-def test_match_that_another_worker_took_meanwhile_is_not_mailed(user, search, approve, monkeypatch):
-    approve()
+def test_match_that_another_worker_took_meanwhile_is_not_mailed(
+    user, search, approve_listing, monkeypatch
+):
+    approve_listing()
 
     def take_matches(*, user_id):
         search.pending_matches.all().delete()
@@ -90,9 +94,9 @@ def test_match_that_another_worker_took_meanwhile_is_not_mailed(user, search, ap
     assert list_subjects(user) == []
 
 
-def test_long_batch_lists_ten_homes_and_counts_all(user, search, approve):
+def test_long_batch_lists_ten_homes_and_counts_all(user, search, approve_listing):
     for _ in range(12):
-        approve()
+        approve_listing()
 
     queue_alert_mails()
 
@@ -100,8 +104,10 @@ def test_long_batch_lists_ten_homes_and_counts_all(user, search, approve):
     assert user.queued_mails.get().body.count("2-room flat") == 10
 
 
-def test_listing_with_an_unreviewed_edit_is_not_mailed(user, search, approve, create_client):
-    listing = approve()
+def test_listing_with_an_unreviewed_edit_is_not_mailed(
+    user, search, approve_listing, create_client
+):
+    listing = approve_listing()
     create_client(listing.owner).patch(f"/listings/{listing.pk}", {"district": "Unreviewed"})
 
     queue_alert_mails()
@@ -109,8 +115,8 @@ def test_listing_with_an_unreviewed_edit_is_not_mailed(user, search, approve, cr
     assert list_subjects(user) == []
 
 
-def test_switching_mail_off_drops_the_waiting_matches(user, user_client, search, approve):
-    approve()
+def test_switching_mail_off_drops_the_waiting_matches(user, user_client, search, approve_listing):
+    approve_listing()
     user_client.patch(f"/saved-searches/{search.pk}", {"isMailEnabled": False})
 
     queue_alert_mails()
@@ -118,8 +124,8 @@ def test_switching_mail_off_drops_the_waiting_matches(user, user_client, search,
     assert list_subjects(user) == []
 
 
-def test_delivered_mail_offers_one_click_unsubscription(user, search, approve, smtp_server):
-    approve()
+def test_delivered_mail_offers_one_click_unsubscription(user, search, approve_listing, smtp_server):
+    approve_listing()
     queue_alert_mails()
 
     send_due_mail()

@@ -4,9 +4,11 @@ import pytest
 from django.test import Client
 
 from bleibe.accounts.tests.factories import UserFactory
+from bleibe.alerts.mail import queue_alert_mails
 from bleibe.alerts.models import SavedSearch
 from bleibe.alerts.tests.factories import create_saved_search
 from bleibe.alerts.unsubscribe import build_unsubscribe_url
+from bleibe.outbox.services import queue_mail
 
 
 @pytest.fixture
@@ -65,3 +67,15 @@ def test_link_of_a_deleted_account_is_explained_in_the_language_of_the_browser(b
 
     assert response.status_code == 404
     assert "Dieser Link funktioniert nicht" in response.text
+
+
+def test_unsubscribing_cancels_only_the_queued_alert_mail(browser, user, approve_listing):
+    create_saved_search(user)
+    approve_listing()
+    queue_alert_mails()
+    queue_mail(user_id=user.pk, subject="Invitation", body="")
+    assert user.queued_mails.count() == 2
+
+    browser.post(get_unsubscribe_path(user))
+
+    assert user.queued_mails.get().subject == "Invitation"

@@ -11,8 +11,7 @@ from bleibe.applications.models import (
 from bleibe.applications.selectors import StatusGroup
 from bleibe.applications.state_machine import REPLY_STATUSES, TRANSITION_BY_TARGET_STATUS
 from bleibe.core.pagination import PageQuerySerializer
-from bleibe.core.serializers import IdField
-from bleibe.profiles.fields import OptionalTextField
+from bleibe.core.serializers import IdField, OptionalTextField
 from bleibe.profiles.models import MAX_DOCUMENT_COUNT
 
 MAX_DECLINE_BATCH_SIZE = 500

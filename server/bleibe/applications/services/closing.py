@@ -8,6 +8,7 @@ from django.db.models import QuerySet
 from bleibe.applications.models import Application, ApplicationStatus
 from bleibe.applications.services.status_changes import apply_status
 from bleibe.listings.errors import RevisionConflictError
+from bleibe.listings.events import publish_state_event
 from bleibe.listings.models import Listing
 from bleibe.listings.selectors.access import list_ended_listings
 from bleibe.listings.services.lifecycle import close_listing
@@ -32,3 +33,4 @@ def close_ended_listings() -> None:
         # The owner edited or closed this listing after it was read.
         with suppress(RevisionConflictError):
             close_listing_and_decline_applications(listing=listing)
+            publish_state_event(listing)

@@ -22,7 +22,10 @@ from bleibe.applications.state_machine import (
 from bleibe.core.errors import ForbiddenError
 from bleibe.listings.models import Listing
 from bleibe.notifications.models import NotificationKind
-from bleibe.notifications.services import mark_application_notifications_read
+from bleibe.notifications.services import (
+    mark_application_notifications_read,
+    mark_new_application_notifications_read,
+)
 
 
 @transaction.atomic
@@ -43,11 +46,6 @@ def change_status(
     applications = Application.objects.filter(pk=application.pk)
     if not apply_status(applications=applications, status=status, lister_note=lister_note):
         raise InvalidApplicationStatusError
-    mark_application_notifications_read(
-        user_id=user.pk, application_id=application.pk, kinds=[NotificationKind.NEW_APPLICATION]
-    )
-    if status == ApplicationStatus.WITHDRAWN:
-        end_document_access(applications=applications)
 
 
 @transaction.atomic
@@ -97,6 +95,8 @@ def apply_status(
         .select_for_update(of=["self"])
         .order_by("pk")
     )
+    if not locked_applications:
+        return []
     application_ids = [application.pk for application in locked_applications]
     changed_at = timezone.now()
     Application.objects.filter(pk__in=application_ids).update(
@@ -105,6 +105,8 @@ def apply_status(
         has_unseen_status_change=transition.role == ApplicationRole.LISTER,
         updated_at=changed_at,
     )
+    if status == ApplicationStatus.WITHDRAWN:
+        end_document_access(applications=Application.objects.filter(pk__in=application_ids))
     changes = StatusChange.objects.bulk_create(
         StatusChange(
             application=application,
@@ -118,6 +120,7 @@ def apply_status(
     for change in changes:
         change.application.status = status
         publish_status_event(change.application)
+    mark_new_application_notifications_read(application_ids=application_ids)
     notify_status_changes(changes)
     queue_status_mails(changes)
     return application_ids

@@ -82,6 +82,17 @@ def test_nightly_job_closes_a_listing_after_its_last_day(
     )
 
 
+def test_nightly_job_tells_the_owner(listing, published_events, django_capture_on_commit_callbacks):
+    Listing.objects.update(available_until=date(2030, 6, 30))
+
+    with time_machine.travel(JOB_TIME), django_capture_on_commit_callbacks(execute=True):
+        close_ended_listings()
+
+    assert published_events == [
+        (listing.owner_id, {"type": "listing.state", "id": str(listing.pk), "state": "closed"})
+    ]
+
+
 def test_nightly_job_is_safe_to_run_twice(application):
     Listing.objects.update(available_until=date(2030, 6, 30))
 
@@ -90,3 +101,13 @@ def test_nightly_job_is_safe_to_run_twice(application):
         close_ended_listings()
 
     assert QueuedMail.objects.count() == 1
+
+
+@pytest.mark.parametrize("application_count", [1, 4])
+def test_closing_has_a_constant_query_count(
+    lister_client, listing, django_assert_num_queries, application_count
+):
+    ApplicationFactory.create_batch(application_count, listing=listing)
+
+    with django_assert_num_queries(20):
+        close_listing(lister_client, listing)

@@ -84,6 +84,14 @@ def test_mail_holds_the_address_and_the_verbatim_note(lister_client, application
     assert "{name} <b>17 Uhr" in body
 
 
+def test_mail_does_not_quote_a_note_with_a_payment_signal(lister_client, application):
+    note = "Bitte zahlen Sie die Kaution per Western Union."
+
+    patch_application(lister_client, application, status="invited", listerNote=note)
+
+    assert "Western Union" not in QueuedMail.objects.get().body
+
+
 def test_mail_explains_a_decline_by_closing(lister_client, listing, application):
     lister_client.post(f"/listings/{listing.pk}/close")
 

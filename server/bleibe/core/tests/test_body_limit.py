@@ -21,7 +21,7 @@ class ChunkedBody:
             yield bytes(64 * KIB)
 
 
-async def post(path, content, headers=None):
+async def post_body(path, content, headers=None):
     transport = httpx.ASGITransport(BodyLimitMiddleware(ASGIHandler()))
     async with httpx.AsyncClient(transport=transport, base_url="http://testserver") as client:
         return await client.post(path, content=content, headers=headers)
@@ -37,7 +37,7 @@ async def post(path, content, headers=None):
     ],
 )
 async def test_only_a_body_within_the_limit_reaches_django(path, size_bytes, expected_code):
-    response = await post(path, bytes(size_bytes))
+    response = await post_body(path, bytes(size_bytes))
 
     assert response.json()["code"] == expected_code
 
@@ -45,7 +45,7 @@ async def test_only_a_body_within_the_limit_reaches_django(path, size_bytes, exp
 async def test_declared_oversized_body_is_refused_unread():
     body = ChunkedBody(1024 * MIB)
 
-    response = await post("/media", body, headers={"Content-Length": str(body.size_bytes)})
+    response = await post_body("/media", body, headers={"Content-Length": str(body.size_bytes)})
 
     assert (response.status_code, body.sent_bytes) == (413, 0)
 
@@ -53,6 +53,6 @@ async def test_declared_oversized_body_is_refused_unread():
 async def test_chunked_body_is_refused_at_the_first_chunk_over_the_limit():
     body = ChunkedBody(1024 * MIB)
 
-    response = await post("/auth/verify", body)
+    response = await post_body("/auth/verify", body)
 
     assert (response.status_code, body.sent_bytes) == (413, 320 * KIB)

@@ -16,7 +16,7 @@ def get_own_listing(*, owner: User, listing_id: int) -> Listing:
 
 def get_visible_listing(*, viewer: User, listing_id: int) -> Listing:
     """Unreviewed content is visible to its owner and, once submitted, to moderators."""
-    is_shown = ~Q(state=ListingState.DRAFT) if viewer.is_moderator else HAS_APPROVED_CONTENT
+    is_shown = ~Q(state=ListingState.DRAFT) if viewer.can_moderate else HAS_APPROVED_CONTENT
     return _get_listing(listing_id, Q(owner=viewer) | is_shown)
 
 

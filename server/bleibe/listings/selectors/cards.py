@@ -28,7 +28,10 @@ CARD_FIELDS = (
     "available_until",
     "registration_possible",
     "state",
-    "cover_photo",
+    "cover_photo__storage_key",
+    "cover_photo__blurhash",
+    "cover_photo__width",
+    "cover_photo__height",
 )
 
 

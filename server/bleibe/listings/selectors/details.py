@@ -10,7 +10,6 @@ from bleibe.listings.transitions import ListingAction, list_allowed_actions
 from bleibe.media.models import MediaFile
 
 # The applications app is a higher layer, so its statuses cannot be imported here.
-NEW_APPLICATION_STATUS = "sent"
 WITHDRAWN_APPLICATION_STATUS = "withdrawn"
 
 
@@ -36,7 +35,7 @@ def build_detail(*, listing: Listing, viewer: User) -> ListingDetail:
     """`listing` must be visible to `viewer`. The address is added for those entitled to it."""
     [card] = build_cards(listings=[listing], viewer=viewer)
     application = _find_active_application(listing=listing, seeker=viewer)
-    is_manager = card.is_own or viewer.is_moderator
+    is_manager = card.is_own or viewer.can_moderate
     shows_address = is_manager or application is not None
     exact_point = listing.exact_point if shows_address else None
     if shows_address:

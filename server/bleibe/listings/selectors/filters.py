@@ -33,8 +33,13 @@ class SearchFilters:
     marker_point: Point | None = None
 
 
-def filter_listings(filters: SearchFilters) -> QuerySet[Listing]:
-    """Return the available listings that match. Every column used here is in `SEARCH_COLUMNS`."""
+def filter_listings(
+    filters: SearchFilters, *, avoids_rent_index: bool = False
+) -> QuerySet[Listing]:
+    """Return the available listings that match. Every column used here is in `SEARCH_COLUMNS`.
+
+    `avoids_rent_index` compares the rent as an expression, in which no index can seek.
+    """
     today = timezone.localdate()
     min_end_date = max(today, filters.available_from or today)
     max_cents = None if filters.max_warm_rent is None else int(filters.max_warm_rent * 100)
@@ -43,7 +48,7 @@ def filter_listings(filters: SearchFilters) -> QuerySet[Listing]:
         "country": filters.country,
         "city_id": filters.city.id if filters.city else None,
         "type__in": filters.types or None,
-        "warm_rent_cents__lte": max_cents,
+        "compared_rent__lte": max_cents,
         "area_m2__gte": filters.min_area,
         "rooms__gte": filters.min_rooms,
         "available_from__lte": filters.available_from,
@@ -51,7 +56,8 @@ def filter_listings(filters: SearchFilters) -> QuerySet[Listing]:
         "approximate_lat": filters.marker_point.lat if filters.marker_point else None,
         "approximate_lng": filters.marker_point.lng if filters.marker_point else None,
     }
-    listings = Listing.objects.filter(
+    compared_rent = F("warm_rent_cents") + 0 if avoids_rent_index else F("warm_rent_cents")
+    listings = Listing.objects.alias(compared_rent=compared_rent).filter(
         Q(**{lookup: value for lookup, value in lookups.items() if value is not None}),
         Q(available_until__isnull=True) | Q(available_until__gte=min_end_date),
     )

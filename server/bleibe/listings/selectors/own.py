@@ -6,11 +6,10 @@ from bleibe.accounts.models import User
 from bleibe.core.pagination import Page, paginate
 from bleibe.listings.models import Listing, ListingState
 from bleibe.listings.selectors.cards import ListingCard, build_cards
-from bleibe.listings.selectors.details import NEW_APPLICATION_STATUS, WITHDRAWN_APPLICATION_STATUS
 from bleibe.listings.transitions import ListingAction, list_allowed_actions
 
-IS_ACTIVE_APPLICATION = ~Q(applications__status=WITHDRAWN_APPLICATION_STATUS)
-IS_NEW_APPLICATION = Q(applications__status=NEW_APPLICATION_STATUS)
+# The applications app is a higher layer, so its statuses cannot be imported here.
+NEW_APPLICATION_STATUS = "sent"
 
 
 @dataclass(frozen=True)
@@ -31,8 +30,10 @@ def list_own_listings(*, owner: User, state: str | None, cursor: str | None) -> 
     page = paginate(
         listings.filter(state=state) if state else listings, ordering=["-id"], cursor=cursor
     )
-    active_counts = _count_applications(page["results"], IS_ACTIVE_APPLICATION)
-    new_counts = _count_applications(page["results"], IS_NEW_APPLICATION)
+    total_counts = _count_applications(page["results"])
+    new_counts = _count_applications(
+        page["results"], Q(applications__status=NEW_APPLICATION_STATUS)
+    )
     unread_counts = _count_unread_messages(page["results"], owner)
     return {
         "results": [
@@ -40,7 +41,7 @@ def list_own_listings(*, owner: User, state: str | None, cursor: str | None) -> 
                 **vars(card),
                 reject_reason=card.listing.reject_reason or None,
                 allowed_actions=list_allowed_actions(listing=card.listing, user=owner),
-                application_count=active_counts.get(card.listing.pk, 0),
+                application_count=total_counts.get(card.listing.pk, 0),
                 new_application_count=new_counts.get(card.listing.pk, 0),
                 unread_message_count=unread_counts.get(card.listing.pk, 0),
             )
@@ -54,7 +55,7 @@ def list_own_listings(*, owner: User, state: str | None, cursor: str | None) -> 
     }
 
 
-def _count_applications(listings: list[Listing], condition: Q) -> dict[int, int]:
+def _count_applications(listings: list[Listing], condition: Q | None = None) -> dict[int, int]:
     return dict(
         Listing.objects.filter(pk__in=[listing.pk for listing in listings])
         .values_list("id")

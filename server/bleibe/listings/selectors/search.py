@@ -32,7 +32,10 @@ def search_listings(
     *, viewer: User, filters: SearchFilters, sort: str, cursor: str | None
 ) -> SearchPage:
     """Find one page of ids in a covering index, then load only those rows."""
-    matches = filter_listings(filters)
+    # SQLite takes every city to be of average size. It would sort thousands of a large city's
+    # affordable listings, where the index by date yields a page after a few rows.
+    is_city_by_date = filters.city is not None and sort == SearchSort.NEWEST
+    matches = filter_listings(filters, avoids_rent_index=is_city_by_date)
     if sort == SearchSort.DISTANCE:
         matches = matches.annotate(squared_distance=F("squared_distance"))
     ordering = ORDERINGS[sort]
@@ -41,7 +44,10 @@ def search_listings(
     listing_ids = [row["id"] for row in page["results"]]
 
     if cursor or page["next_cursor"]:
-        match_count = matches.values("id")[: MAX_TOTAL_COUNT + 1].count()
+        # The ordering keeps the count in the page's index. Unordered, SQLite picks one by rent or
+        # latitude, where the matches can come last. Near an origin, it would only add a sort.
+        counted_matches = matches if filters.origin else matches.order_by(*ordering)
+        match_count = counted_matches.values("id")[: MAX_TOTAL_COUNT + 1].count()
     else:
         match_count = len(listing_ids)
 

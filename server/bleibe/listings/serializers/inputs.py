@@ -5,7 +5,7 @@ from rest_framework import serializers
 
 from bleibe.accounts.plans import PLUS_PHOTO_LIMIT
 from bleibe.city_stats.models import HomeType
-from bleibe.core.serializers import MoneyField
+from bleibe.core.serializers import MoneyField, OptionalTextField
 from bleibe.geography.countries import Country, normalize_postcode
 from bleibe.geography.serializers import CityIdField
 from bleibe.listings.models import (
@@ -24,16 +24,6 @@ from bleibe.listings.serializers.fields import (
 
 MIN_COLD_RENT = Decimal("0.01")
 OPTIONAL: dict[str, Any] = {"required": False, "allow_null": True}
-
-
-class OptionalTextField(serializers.CharField):
-    """Null and blank both clear the text, which the database stores as an empty string."""
-
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(allow_blank=True, **OPTIONAL, **kwargs)
-
-    def run_validation(self, data: Any = serializers.empty) -> str:
-        return super().run_validation(data) or ""
 
 
 class OfferValuesSerializer(serializers.Serializer[Any]):
@@ -66,17 +56,17 @@ class ListingInputSerializer(OfferValuesSerializer):
 
     type = serializers.ChoiceField(choices=HomeType.choices, required=False)
     country = serializers.ChoiceField(choices=Country.choices, required=False)
-    postcode = OptionalTextField(max_length=20)
-    city = OptionalTextField(source="city_name", max_length=100)
-    district = OptionalTextField(max_length=MAX_DISTRICT_LENGTH)
-    street = OptionalTextField(max_length=MAX_STREET_LENGTH)
+    postcode = OptionalTextField(max_length=20, required=False)
+    city = OptionalTextField(source="city_name", max_length=100, required=False)
+    district = OptionalTextField(max_length=MAX_DISTRICT_LENGTH, required=False)
+    street = OptionalTextField(max_length=MAX_STREET_LENGTH, required=False)
     lat = LatitudeField(help_text="The lister's pin. Null removes it.", **OPTIONAL)
     lng = LongitudeField(**OPTIONAL)
     rooms = RoomsField(**OPTIONAL)
     availableFrom = serializers.DateField(source="available_from", **OPTIONAL)
     availableUntil = serializers.DateField(source="available_until", **OPTIONAL)
     registrationPossible = serializers.BooleanField(source="registration_possible", **OPTIONAL)
-    description = OptionalTextField(max_length=MAX_DESCRIPTION_LENGTH)
+    description = OptionalTextField(max_length=MAX_DESCRIPTION_LENGTH, required=False)
     photoRefs = serializers.ListField(
         source="photo_refs",
         child=serializers.CharField(max_length=64),

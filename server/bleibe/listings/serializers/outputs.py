@@ -84,7 +84,7 @@ class StatefulCardSerializer(ListingCardSerializer):
 
 
 class OwnListingSerializer(StatefulCardSerializer):
-    """A listing in its owner's list. The counts leave out withdrawn applications."""
+    """A listing in its owner's list. `applicationCount` is the total of its inbox."""
 
     applicationCount = serializers.IntegerField(source="application_count")
     newApplicationCount = serializers.IntegerField(source="new_application_count")

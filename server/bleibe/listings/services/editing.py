@@ -9,6 +9,7 @@ from django.utils import timezone
 from bleibe.accounts.models import User
 from bleibe.accounts.plans import get_photo_limit
 from bleibe.accounts.restrictions import require_active_account
+from bleibe.accounts.services import lock_account
 from bleibe.listings.errors import ListingLimitError, PhotoLimitError
 from bleibe.listings.models import Listing, ListingPhoto, ListingState
 from bleibe.listings.services.locations import LOCATION_INPUTS, apply_location
@@ -22,11 +23,16 @@ MAX_OPEN_LISTING_COUNT = 500
 
 @transaction.atomic
 def create_listing(*, owner: User, values: Mapping[str, Any]) -> Listing:
+    """Values that equal one of the owner's drafts are a retry, which returns that draft."""
     require_active_account(user=owner)
-    if owner.listings.exclude(state=ListingState.CLOSED).count() >= MAX_OPEN_LISTING_COUNT:
-        raise ListingLimitError
+    lock_account(user_id=owner.pk)
     listing = Listing(owner=owner)
     photo_ids = _apply_values(listing, values, current_photo_ids=[])
+    for draft in owner.listings.filter(state=ListingState.DRAFT, **listing.get_content()):
+        if draft.list_photo_ids() == photo_ids:
+            return draft
+    if owner.listings.exclude(state=ListingState.CLOSED).count() >= MAX_OPEN_LISTING_COUNT:
+        raise ListingLimitError
     listing.save()
     _replace_photos(listing, photo_ids)
     return listing
@@ -38,7 +44,7 @@ def update_listing(*, listing: Listing, values: Mapping[str, Any]) -> None:
     require_active_account(user=listing.owner)
     require_action(listing, ListingAction.EDIT)
     previous_content = listing.get_content()
-    previous_photo_ids = list(listing.photos.values_list("file_id", flat=True))
+    previous_photo_ids = listing.list_photo_ids()
     photo_ids = _apply_values(listing, values, current_photo_ids=previous_photo_ids)
     if listing.get_content() == previous_content and photo_ids == previous_photo_ids:
         return

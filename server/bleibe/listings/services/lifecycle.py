@@ -1,10 +1,13 @@
 """Changes a listing's state. Higher apps add what follows from it, in the same transaction."""
 
 from django.db import transaction
+from django.db.models import QuerySet
+from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from bleibe.accounts.restrictions import require_active_account
 from bleibe.listings.errors import InvalidListingStateError
+from bleibe.listings.events import publish_queue_event
 from bleibe.listings.models import Listing, ListingState
 from bleibe.listings.services.validation import validate_completeness
 from bleibe.listings.transitions import ListingAction, apply_transition, require_action
@@ -35,19 +38,27 @@ def close_listing(*, listing: Listing) -> None:
 
 
 def take_down_listing(*, listing: Listing, reason: str) -> None:
-    """Close a once published listing, also an already closed one, and withdraw its content."""
+    if not take_down_listings(listings=Listing.objects.filter(pk=listing.pk), reason=reason):
+        raise InvalidListingStateError
+    listing.refresh_from_db()
+
+
+@transaction.atomic
+def take_down_listings(*, listings: QuerySet[Listing], reason: str) -> list[int]:
+    """Close the once published `listings`, also closed ones, and withdraw their content.
+
+    Return the ids of those that had not been taken down before.
+    """
+    eligible_listings = listings.filter(published_at__isnull=False, taken_down_at__isnull=True)
+    listing_ids = list(eligible_listings.select_for_update().values_list("pk", flat=True))
     now = timezone.now()
-    updated_row_count = Listing.objects.filter(
-        pk=listing.pk, published_at__isnull=False, taken_down_at__isnull=True
-    ).update(
+    Listing.objects.filter(pk__in=listing_ids).update(
         state=ListingState.CLOSED,
-        closed_at=listing.closed_at or now,
+        closed_at=Coalesce("closed_at", now),
         taken_down_at=now,
         reject_reason=reason,
     )
-    if updated_row_count == 0:
-        raise InvalidListingStateError
-    listing.refresh_from_db()
+    return listing_ids
 
 
 @transaction.atomic
@@ -58,3 +69,5 @@ def delete_listing(*, listing: Listing) -> None:
     if locked_listing is not None:
         require_action(locked_listing, ListingAction.DELETE)
         locked_listing.delete()
+        if locked_listing.state == ListingState.PENDING:
+            publish_queue_event()

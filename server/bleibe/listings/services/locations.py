@@ -4,7 +4,9 @@ from collections.abc import Mapping, Sequence
 from typing import Any
 
 from bleibe.core.errors import InvalidFieldError
-from bleibe.geography.countries import POSTCODE_LENGTHS, is_well_formed_postcode
+from bleibe.geography.countries import (
+    validate_postcode_field,
+)
 from bleibe.geography.places import City, Place
 from bleibe.geography.points import calculate_distance_km, snap_to_grid
 from bleibe.geography.selectors import find_city, get_places
@@ -23,7 +25,8 @@ def apply_location(listing: Listing, values: Mapping[str, Any]) -> None:
     previous_address = (listing.country, listing.postcode, listing.city_id)
     listing.country = values.get("country", listing.country)
     listing.postcode = values.get("postcode", listing.postcode)
-    _validate_postcode(listing)
+    if listing.postcode:
+        validate_postcode_field(listing.country, listing.postcode)
     places = get_places(country=listing.country, postcode=listing.postcode)
     city = _choose_city(listing, values, places)
     listing.city_id = city.id if city else None
@@ -37,16 +40,6 @@ def apply_location(listing: Listing, values: Mapping[str, Any]) -> None:
         pin = values["pin"]
         listing.exact_lat, listing.exact_lng = (pin.lat, pin.lng) if pin else (None, None)
     _apply_approximate_point(listing, city=city, place=place)
-
-
-def _validate_postcode(listing: Listing) -> None:
-    if listing.postcode and not is_well_formed_postcode(listing.country, listing.postcode):
-        digit_count = POSTCODE_LENGTHS[listing.country]
-        raise InvalidFieldError(
-            field_name="postcode",
-            code="invalid_postcode",
-            message=f"A postcode in {listing.country} has {digit_count} digits.",
-        )
 
 
 def _choose_city(

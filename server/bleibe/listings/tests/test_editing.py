@@ -2,8 +2,8 @@ from datetime import date
 
 import pytest
 
+from bleibe.core.tests.responses import get_field_error_codes, get_refusal
 from bleibe.listings.tests.factories import ListingFactory
-from bleibe.listings.tests.responses import get_field_error_codes, get_refusal
 from bleibe.media.tests.factories import PhotoFileFactory
 
 CONTENT = {
@@ -33,6 +33,23 @@ def test_complete_listing_is_submitted_with_the_values_as_sent(user_client, user
 
     assert listing["state"] == "pending"
     assert content.items() <= listing.items()
+
+
+def test_repeated_creation_returns_the_first_draft(user_client, user):
+    photo_refs = [photo.file_ref for photo in PhotoFileFactory.create_batch(2, owner=user)]
+    content = CONTENT | {"photoRefs": photo_refs, "lat": 48.118234, "lng": 11.545678}
+    first_id = user_client.post("/listings", content).json()["id"]
+
+    assert user_client.post("/listings", content).json()["id"] == first_id
+
+
+def test_creation_with_a_further_photo_adds_a_draft(user_client, user):
+    photo_refs = [photo.file_ref for photo in PhotoFileFactory.create_batch(2, owner=user)]
+    user_client.post("/listings", CONTENT | {"photoRefs": photo_refs[:1]})
+
+    user_client.post("/listings", CONTENT | {"photoRefs": photo_refs})
+
+    assert user.listings.count() == 2
 
 
 def test_empty_draft_can_be_created(user_client):

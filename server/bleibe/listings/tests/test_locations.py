@@ -1,8 +1,8 @@
 import pytest
 
+from bleibe.core.tests.responses import get_field_error_codes
 from bleibe.geography.tests.cities import BERLIN_ID, VIENNA_ID
 from bleibe.listings.tests.factories import ListingFactory
-from bleibe.listings.tests.responses import get_field_error_codes
 
 PIN = {"lat": 52.487654, "lng": 13.431234}
 

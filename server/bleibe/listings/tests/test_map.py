@@ -3,8 +3,8 @@ from urllib.parse import urlencode
 import pytest
 
 from bleibe.city_stats.tests.factories import CityStatsFactory
+from bleibe.core.tests.responses import get_field_error_codes, get_result_ids
 from bleibe.listings.tests.factories import ListingFactory
-from bleibe.listings.tests.responses import get_field_error_codes, get_result_ids
 
 GERMANY = {"south": 47, "west": 5, "north": 55, "east": 15}
 BERLIN = {"south": 52.3, "west": 13.1, "north": 52.7, "east": 13.7}
@@ -102,3 +102,14 @@ def test_query_count_is_constant(user_client, django_assert_num_queries, marker_
 
     with django_assert_num_queries(5):
         get_map(user_client, BERLIN)
+
+
+@pytest.mark.parametrize("marker_count", [1, 4])
+def test_query_count_of_a_wide_viewport_is_constant(
+    user_client, django_assert_num_queries, marker_count
+):
+    for index in range(marker_count):
+        ListingFactory(approximate_lat=48 + index * 2)
+
+    with django_assert_num_queries(5):
+        assert len(get_map(user_client, GERMANY)["markers"]) == marker_count

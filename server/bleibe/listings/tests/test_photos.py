@@ -4,8 +4,8 @@ import pytest
 from django.utils import timezone
 
 from bleibe.accounts.tests.factories import UserFactory
+from bleibe.core.tests.responses import get_field_error_codes, get_refusal
 from bleibe.listings.tests.factories import ListingFactory
-from bleibe.listings.tests.responses import get_field_error_codes, get_refusal
 from bleibe.media.tests.factories import DocumentFileFactory, PhotoFileFactory
 
 

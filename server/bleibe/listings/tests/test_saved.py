@@ -1,9 +1,9 @@
 import pytest
 
 from bleibe.accounts.tests.factories import UserFactory
+from bleibe.core.tests.responses import get_refusal
 from bleibe.listings.models import SavedListing
 from bleibe.listings.tests.factories import ListingFactory
-from bleibe.listings.tests.responses import get_refusal
 
 
 def list_saved(client):

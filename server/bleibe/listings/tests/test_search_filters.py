@@ -4,9 +4,9 @@ from decimal import Decimal
 import pytest
 import time_machine
 
+from bleibe.core.tests.responses import get_field_error_codes, get_result_ids
 from bleibe.geography.tests.cities import MUNICH_ID
 from bleibe.listings.tests.factories import ListingFactory
-from bleibe.listings.tests.responses import get_field_error_codes, get_result_ids
 
 BERLIN_CENTER = "lat=52.52&lng=13.405"
 

@@ -6,9 +6,9 @@ from django.utils import timezone
 
 from bleibe.accounts.tests.factories import UserFactory
 from bleibe.city_stats.tests.factories import CityStatsFactory
+from bleibe.core.tests.responses import get_result_ids
 from bleibe.listings.selectors.search import load_published_listings
 from bleibe.listings.tests.factories import ListingFactory
-from bleibe.listings.tests.responses import get_result_ids
 
 
 def get_first_card(client, query=""):

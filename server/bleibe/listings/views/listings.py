@@ -7,7 +7,7 @@ from bleibe.accounts.authentication import AuthenticatedRequest
 from bleibe.accounts.models import User
 from bleibe.city_stats.checks import Offer, check_offer
 from bleibe.city_stats.serializers import OfferChecksSerializer
-from bleibe.core.serializers import validate_input
+from bleibe.core.serializers import serialize_output, validate_input
 from bleibe.listings.models import Listing
 from bleibe.listings.selectors.access import get_own_listing, get_visible_listing
 from bleibe.listings.selectors.details import build_detail
@@ -35,7 +35,7 @@ def build_listing_response(
     *, listing: Listing, viewer: User, status_code: int = status.HTTP_200_OK
 ) -> Response:
     detail = build_detail(listing=listing, viewer=viewer)
-    return Response(ListingSerializer(detail).data, status=status_code)
+    return Response(serialize_output(ListingSerializer, detail), status=status_code)
 
 
 class ListingListView(APIView):
@@ -50,7 +50,7 @@ class ListingListView(APIView):
         page = search_listings(
             viewer=request.user, filters=SearchFilters(**query), sort=sort, cursor=cursor
         )
-        return Response(ListingPageSerializer(page).data)
+        return Response(serialize_output(ListingPageSerializer, page))
 
     @extend_schema(
         operation_id="createListing",
@@ -58,6 +58,7 @@ class ListingListView(APIView):
         responses={201: ListingSerializer},
     )
     def post(self, request: AuthenticatedRequest) -> Response:
+        """Creates a draft. A repeat with the same content answers with the existing draft."""
         values = validate_input(ListingInputSerializer, request.data)
         listing = create_listing(owner=request.user, values=values)
         return build_listing_response(
@@ -87,6 +88,8 @@ class ListingView(APIView):
 
 
 class ListingSubmitView(APIView):
+    throttle_scope = "submit_listing"
+
     @extend_schema(operation_id="submitListing", request=None, responses=ListingSerializer)
     def post(self, request: AuthenticatedRequest, listing_id: int) -> Response:
         listing = get_own_listing(owner=request.user, listing_id=listing_id)
@@ -114,7 +117,7 @@ class ListingMapView(APIView):
         query = validate_input(MapQuerySerializer, request.query_params)
         viewport = query.pop("viewport")
         content = build_map(filters=SearchFilters(**query), viewport=viewport)
-        return Response(ListingMapSerializer(content).data)
+        return Response(serialize_output(ListingMapSerializer, content))
 
 
 class OwnListingListView(APIView):

@@ -4,9 +4,10 @@ from random import Random
 import pytest
 from PIL import ExifTags, Image, ImageCms
 
+from bleibe.core.tests.responses import get_refusal
 from bleibe.media.models import MediaFile
 from bleibe.media.tests.factories import PDF_CONTENT
-from bleibe.media.tests.uploads import create_image, encode_image, get_refusal, upload_file
+from bleibe.media.tests.uploads import create_image, encode_image, upload_file
 
 RED = pytest.approx((255, 0, 0), abs=8)
 BLUE = pytest.approx((0, 0, 255), abs=8)

@@ -2,13 +2,14 @@ import os
 
 import pytest
 
+from bleibe.core.tests.responses import get_refusal
 from bleibe.media.errors import UnknownFileRefError
 from bleibe.media.models import MediaFile
 from bleibe.media.responses import build_document_response
 from bleibe.media.selectors import get_owned_files
 from bleibe.media.storage import get_file_path
 from bleibe.media.tests.factories import PDF_CONTENT, DocumentFileFactory, PhotoFileFactory
-from bleibe.media.tests.uploads import create_image, encode_image, get_refusal, upload_file
+from bleibe.media.tests.uploads import create_image, encode_image, upload_file
 
 TEN_MB = 10 * 1024 * 1024
 JPEG_CONTENT = encode_image(create_image(), comment="Weserstrasse 12")

@@ -22,7 +22,3 @@ def create_image(size=(300, 200)):
 def upload_file(client, content, *, media_kind="photo", name="file.jpg", mime="image/jpeg"):
     fields = {"file": SimpleUploadedFile(name, content, mime), "mediaKind": media_kind}
     return client.post("/media", fields, format="multipart")
-
-
-def get_refusal(response):
-    return response.status_code, response.json()["code"]

@@ -13,16 +13,6 @@ def application(db):
     return ApplicationFactory()
 
 
-@pytest.fixture
-def seeker_client(create_client, application):
-    return create_client(application.seeker)
-
-
-@pytest.fixture
-def lister_client(create_client, application):
-    return create_client(application.listing.owner)
-
-
 def fetch_values(client, *field_names):
     notifications = client.get("/notifications").json()["results"]
     return [tuple(row[name] for name in field_names) for row in notifications]
@@ -93,3 +83,12 @@ def test_owner_learns_the_review_decision(user, user_client, create_client, acti
     assert fetch_values(user_client, "kind", "outcome", "listingId") == [
         ("review_decision", outcome, str(listing.pk))
     ]
+
+
+def test_bulk_decline_marks_the_new_application_read(application, lister_client):
+    lister_client.post(
+        f"/listings/{application.listing_id}/applications/decline",
+        {"applicationIds": [str(application.pk)]},
+    )
+
+    assert fetch_values(lister_client, "kind", "isRead") == [("new_application", True)]

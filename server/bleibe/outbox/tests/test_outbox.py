@@ -5,7 +5,7 @@ from django.db import transaction
 
 from bleibe.accounts.tests.factories import UserFactory
 from bleibe.outbox.models import QueuedMail
-from bleibe.outbox.services import queue_mail
+from bleibe.outbox.services import queue_mail, queue_mails
 from bleibe.outbox.tasks import send_queued_mail
 
 
@@ -127,3 +127,29 @@ def test_overlapping_runs_send_each_mail_once(user, mailoutbox, monkeypatch):
     send_queued_mail()
 
     assert len(mailoutbox) == 1
+
+
+def queue_bulk_mails(user, count):
+    queue_mails(
+        [QueuedMail(user=user, subject="Alert", body="", is_bulk=True) for _ in range(count)]
+    )
+
+
+def test_mail_overtakes_more_than_a_batch_of_bulk_mail(user, mailoutbox):
+    queue_bulk_mails(user, 201)
+    queue_invitation(user)
+
+    send_queued_mail()
+
+    assert mailoutbox[0].subject == "Einladung für Montag"
+
+
+def test_slow_mail_server_ends_a_batch_after_ten_seconds(user, monkeypatch, time_machine):
+    queue_bulk_mails(user, 5)
+    monkeypatch.setattr(
+        "django.core.mail.EmailMessage.send", lambda _: time_machine.shift(timedelta(seconds=4))
+    )
+
+    send_queued_mail()
+
+    assert QueuedMail.objects.filter(attempt_count=0).count() == 2

@@ -49,7 +49,7 @@ async def receive_close_code(socket):
 
 
 @database_sync_to_async
-def publish(user, event=EVENT):
+def publish_test_event(user, event=EVENT):
     publish_event(user_ids=[user.pk], event=event)
 
 
@@ -61,7 +61,7 @@ def send_request(token, method, path):
 async def test_event_reaches_every_socket_of_its_user(open_socket, user, token):
     sockets = [await open_socket(token), await open_socket(token)]
 
-    await publish(user)
+    await publish_test_event(user)
 
     assert [await receive_event(socket) for socket in sockets] == [EVENT, EVENT]
 
@@ -69,7 +69,7 @@ async def test_event_reaches_every_socket_of_its_user(open_socket, user, token):
 async def test_event_does_not_reach_another_user(open_socket, token):
     socket = await open_socket(token)
 
-    await publish(await database_sync_to_async(UserFactory)())
+    await publish_test_event(await database_sync_to_async(UserFactory)())
 
     assert await socket.receive_nothing()
 
@@ -77,7 +77,7 @@ async def test_event_does_not_reach_another_user(open_socket, token):
 async def test_event_does_not_reach_an_unauthenticated_socket(open_socket, user):
     socket = await open_socket()
 
-    await publish(user)
+    await publish_test_event(user)
 
     assert await socket.receive_nothing()
 
@@ -140,7 +140,7 @@ async def test_sign_out_keeps_the_socket_of_another_device(open_socket, user, to
     other_socket = await open_socket(await database_sync_to_async(create_session)(user=user))
     await send_request(token, "POST", "/auth/sign-out")
 
-    await publish(user)
+    await publish_test_event(user)
 
     assert await receive_event(other_socket) == EVENT
 

@@ -14,7 +14,6 @@ from bleibe.notifications.services import (
 from bleibe.realtime.events import publish_event
 from bleibe.replies.errors import MessageLimitError, ThreadClosedError
 from bleibe.replies.models import Message
-from bleibe.replies.selectors import get_recipient_id
 
 # Bounds how much one party can write to another who does not read the thread.
 MAX_UNREAD_MESSAGE_COUNT = 50
@@ -60,9 +59,9 @@ def lock_application(application: Application) -> Application:
 
 def append_message(*, application: Application, sender: User, **columns: Any) -> Message:
     """Add a message to the thread of `application`, which the caller has locked."""
-    if not is_thread_active(application):
+    recipient_id = application.get_other_party_id(sender.pk)
+    if recipient_id is None or not is_thread_active(application):
         raise ThreadClosedError
-    recipient_id = get_recipient_id(application=application, sender=sender)
     require_contact(sender=sender, recipient_id=recipient_id)
     unread_messages = application.messages.filter(recipient_id=recipient_id, is_read=False)
     if unread_messages.count() >= MAX_UNREAD_MESSAGE_COUNT:

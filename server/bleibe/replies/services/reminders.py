@@ -9,6 +9,7 @@ from bleibe.applications.mail import build_viewing_paragraphs
 from bleibe.core.catalogs import load_catalog
 from bleibe.outbox.services import queue_mail
 from bleibe.replies.models import Message
+from bleibe.replies.selectors import can_send_message
 
 # A recipient who has the app open reads a message within this time and needs no mail.
 MAIL_DELAY = timedelta(minutes=5)
@@ -33,6 +34,9 @@ def _mail_thread_once(message: Message) -> None:
     claimed_row_count = unread_messages.filter(is_mailed=False).update(is_mailed=True)
     if was_mailed or claimed_row_count == 0:
         return
+    # The mail asks for a reply, which a decline, a takedown or a block rules out.
+    if not can_send_message(application=message.application, sender=message.recipient):
+        return
     catalog = load_catalog("replies", message.recipient.language)
     listing = message.application.listing_snapshot
     paragraphs = [
@@ -42,6 +46,7 @@ def _mail_thread_once(message: Message) -> None:
     ]
     queue_mail(
         user_id=message.recipient_id,
+        application_id=message.application_id,
         subject=catalog.format_text("unread_subject", city=listing.city.get_name(catalog.language)),
         body="\n\n".join(paragraphs),
     )

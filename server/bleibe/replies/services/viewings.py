@@ -3,11 +3,11 @@ from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 from django.db import transaction
-from django.db.models import Q
 from django.utils import timezone
 
 from bleibe.accounts.models import User
 from bleibe.applications.models import Application, ApplicationStatus
+from bleibe.applications.selectors import list_party_applications
 from bleibe.applications.services.status_changes import change_status
 from bleibe.applications.state_machine import UNANSWERED_STATUSES
 from bleibe.applications.threads import ViewingStatus
@@ -91,8 +91,7 @@ def answer_viewing(
 
 def delete_viewings(*, user: User) -> None:
     """Call it before account deletion detaches `user` from their applications."""
-    is_party = Q(application__seeker=user) | Q(application__listing__owner=user)
-    Viewing.objects.filter(is_party).delete()
+    Viewing.objects.filter(application__in=list_party_applications(user=user)).delete()
 
 
 def _resolve_start(local_date: date, local_time: time, time_zone: str) -> datetime:

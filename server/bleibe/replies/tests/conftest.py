@@ -13,13 +13,3 @@ def _travel_to_january(time_machine):
 @pytest.fixture
 def application(db):
     return ApplicationFactory(status="invited")
-
-
-@pytest.fixture
-def seeker_client(create_client, application):
-    return create_client(application.seeker)
-
-
-@pytest.fixture
-def lister_client(create_client, application):
-    return create_client(application.listing.owner)

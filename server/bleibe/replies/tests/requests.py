@@ -20,7 +20,3 @@ def put_viewing(client, application, date="2027-01-21", time="17:30", **fields):
 def answer_viewing(client, application, status="confirmed", starts_at="2027-01-21T16:30:00Z"):
     body = {"startsAt": starts_at, "status": status}
     return client.post(f"/applications/{application.pk}/viewing", body)
-
-
-def get_refusal(response):
-    return response.status_code, response.json()["code"]

@@ -5,10 +5,11 @@ from rest_framework.throttling import ScopedRateThrottle
 from bleibe.accounts.models import Block
 from bleibe.applications.models import Application
 from bleibe.applications.tests.requests import fetch_application, patch_application
+from bleibe.core.tests.responses import get_refusal
 from bleibe.listings.models import Listing
 from bleibe.replies.models import Message, Viewing
 from bleibe.replies.tests.factories import MessageFactory, ViewingFactory
-from bleibe.replies.tests.requests import fetch_thread, get_refusal, post_message
+from bleibe.replies.tests.requests import fetch_thread, post_message
 
 SCAM_TEXT = "Bitte überweisen Sie die Kaution vor der Besichtigung per Western Union."
 

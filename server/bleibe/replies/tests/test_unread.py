@@ -77,6 +77,16 @@ def test_message_younger_than_five_minutes_gets_no_mail(application, time_machin
     assert not QueuedMail.objects.filter(user=application.seeker).exists()
 
 
+def test_message_from_a_blocked_sender_gets_no_mail(application, seeker_client, time_machine):
+    MessageFactory(application=application)
+    seeker_client.post("/blocks", {"applicationId": str(application.pk)})
+    time_machine.shift(timedelta(minutes=6))
+
+    mail_unread_messages()
+
+    assert not QueuedMail.objects.filter(user=application.seeker).exists()
+
+
 def test_next_mail_waits_until_the_thread_has_been_read(application, seeker_client, time_machine):
     def send_and_count_mails():
         MessageFactory(application=application)

@@ -10,6 +10,7 @@ from django.db import models
 
 from bleibe.city_stats.checks import check_offer
 from bleibe.city_stats.price_rules import PriceVerdict
+from bleibe.geography.addresses import format_address
 from bleibe.geography.selectors import get_city
 from bleibe.listings.models import Listing, ListingPhoto, ListingState
 from bleibe.listings.selectors.details import build_offer
@@ -116,8 +117,8 @@ def _format_fields(content: dict[str, Any]) -> dict[str, str | None]:
     # A decision stores its content as JSON, so both sides are compared in that form.
     values = json.loads(json.dumps(content, cls=DjangoJSONEncoder))
     city = get_city(values["city_id"])
-    address_parts = [values["street"], f"{values['postcode']} {city.name if city else ''}"]
-    values["address"] = ", ".join(filter(None, [*address_parts, values["district"]]))
+    address = format_address(street=values["street"], postcode=values["postcode"], city=city)
+    values["address"] = ", ".join(filter(None, [address, values["district"]]))
     values["pin"] = values["exact_lat"] and [values["exact_lat"], values["exact_lng"]]
     values["photos"] = values["photo_ids"]
     return {field: _format_value(values[field]) for field in ChangedField}

@@ -2,16 +2,13 @@
 
 from dataclasses import dataclass
 
-from django.db.models import Q
-from django.shortcuts import get_object_or_404
-
 from bleibe.accounts.models import User
 from bleibe.applications.models import Application
 from bleibe.applications.selectors import get_application
 from bleibe.core.errors import NotFoundError
 from bleibe.listings.models import Listing
 from bleibe.listings.selectors.access import get_visible_listing
-from bleibe.replies.models import Message
+from bleibe.replies.selectors import get_message
 from bleibe.safety.models import ReportSubjectType
 
 
@@ -28,8 +25,7 @@ def get_subject(*, viewer: User, subject_type: str, subject_id: int) -> Subject:
         listing = get_visible_listing(viewer=viewer, listing_id=subject_id)
         return Subject(author_id=listing.owner_id, content=listing.description, listing=listing)
     if subject_type == ReportSubjectType.MESSAGE:
-        messages = Message.objects.filter(Q(sender=viewer) | Q(recipient=viewer))
-        message = get_object_or_404(messages, pk=subject_id)
+        message = get_message(user=viewer, message_id=subject_id)
         return _build_party_subject(message.application, message.sender_id, message.text)
     application = get_application(user=viewer, application_id=subject_id)
     author_id = get_other_party_id(application=application, user=viewer)

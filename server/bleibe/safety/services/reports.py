@@ -7,6 +7,7 @@ from django.utils import timezone
 from bleibe.accounts.models import User
 from bleibe.accounts.restrictions import require_active_account
 from bleibe.listings.errors import InvalidListingStateError
+from bleibe.listings.events import publish_queue_event
 from bleibe.notifications.models import NotificationKind, NotificationOutcome
 from bleibe.notifications.services import create_notifications
 from bleibe.safety.errors import OwnContentReportError, ReportDecidedError
@@ -16,6 +17,7 @@ from bleibe.safety.services.mail import queue_safety_mail
 from bleibe.safety.services.sanctions import impose_suspension, impose_takedown
 
 
+@transaction.atomic
 def create_report(
     *, reporter: User, subject_type: str, subject_id: int, reason: str, comment: str = ""
 ) -> tuple[Report, bool]:
@@ -24,6 +26,7 @@ def create_report(
     subject = get_subject(viewer=reporter, subject_type=subject_type, subject_id=subject_id)
     if subject.author_id == reporter.pk:
         raise OwnContentReportError
+    publish_queue_event()
     statement = {"reason": reason, "comment": comment}
     return Report.objects.update_or_create(
         reporter=reporter,
@@ -86,6 +89,7 @@ def _decide_reports(
     Report.objects.filter(pk__in=[report.pk for report in open_reports]).update(
         status=status, moderator=moderator, decided_at=timezone.now()
     )
+    publish_queue_event()
     is_dismissed = status == ReportStatus.DISMISSED
     for report in {report.reporter_id: report for report in open_reports}.values():
         queue_safety_mail(user=report.reporter, key_prefix=f"report_{status}")

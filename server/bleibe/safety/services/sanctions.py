@@ -5,11 +5,17 @@ from django.utils import timezone
 
 from bleibe.accounts.models import User
 from bleibe.applications.events import publish_status_event
-from bleibe.applications.models import ApplicationStatus
+from bleibe.applications.mail import cancel_queued_mails
+from bleibe.applications.models import Application, ApplicationStatus
 from bleibe.applications.services.closing import decline_open_applications
 from bleibe.applications.services.status_changes import apply_status, end_document_access
+from bleibe.listings.events import publish_state_event
 from bleibe.listings.models import Listing, ListingState
-from bleibe.listings.services.lifecycle import mark_listing_rejected, take_down_listing
+from bleibe.listings.services.lifecycle import (
+    mark_listing_rejected,
+    take_down_listing,
+    take_down_listings,
+)
 from bleibe.notifications.models import Notification, NotificationKind
 from bleibe.notifications.services import create_notifications, store_notifications
 from bleibe.outbox.services import queue_mails
@@ -20,7 +26,8 @@ from bleibe.safety.services.mail import build_safety_mail, queue_safety_mail
 
 @transaction.atomic
 def impose_takedown(*, listing: Listing, moderator: User, reason: str) -> None:
-    _withdraw_listing(listing, reason)
+    take_down_listing(listing=listing, reason=reason)
+    _protect_applicants(listing_ids=[listing.pk])
     owner = listing.owner
     owner.sanctions.create(
         kind=SanctionKind.TAKEDOWN, listing=listing, moderator=moderator, reason=reason
@@ -29,10 +36,7 @@ def impose_takedown(*, listing: Listing, moderator: User, reason: str) -> None:
     create_notifications(
         user_ids=[owner.pk], kind=NotificationKind.LISTING_TAKEN_DOWN, listing_id=listing.pk
     )
-    publish_event(
-        user_ids=[owner.pk],
-        event={"type": "listing.state", "id": str(listing.pk), "state": str(listing.state)},
-    )
+    publish_state_event(listing)
 
 
 @transaction.atomic
@@ -41,14 +45,10 @@ def impose_suspension(*, user: User, moderator: User, reason: str) -> None:
     User.objects.filter(pk=user.pk).update(suspended_at=timezone.now(), suspension_reason=reason)
     user.sanctions.create(kind=SanctionKind.SUSPENSION, moderator=moderator, reason=reason)
     # Closed listings are included: their owner can still read the applicants' documents.
-    for listing in user.listings.filter(published_at__isnull=False, taken_down_at=None):
-        _withdraw_listing(listing, reason)
+    _protect_applicants(listing_ids=take_down_listings(listings=user.listings.all(), reason=reason))
     for listing in user.listings.filter(state=ListingState.PENDING):
         mark_listing_rejected(listing=listing, reason=reason)
-    withdrawn_ids = apply_status(
-        applications=user.applications.all(), status=ApplicationStatus.WITHDRAWN
-    )
-    end_document_access(applications=user.applications.filter(pk__in=withdrawn_ids))
+    apply_status(applications=user.applications.all(), status=ApplicationStatus.WITHDRAWN)
     queue_safety_mail(user=user, key_prefix="suspension", reason=reason)
     publish_event(user_ids=[user.pk], event={"type": "account.suspended"})
 
@@ -62,36 +62,24 @@ def lift_suspension(*, user: User) -> None:
     )
 
 
-def _withdraw_listing(listing: Listing, reason: str) -> None:
-    """Close `listing`, end its owner's document access, and warn everyone who has applied."""
-    take_down_listing(listing=listing, reason=reason)
-    applications = listing.applications.all()
+def _protect_applicants(*, listing_ids: list[int]) -> None:
+    """End the applications and document access of taken-down listings, and warn each applicant."""
+    applications = Application.objects.filter(listing_id__in=listing_ids)
     decline_open_applications(applications=applications)
     end_document_access(applications=applications)
-    latest_by_seeker = {
-        application.seeker: application
-        for application in applications.select_related("seeker", "listing_snapshot").order_by("pk")
-        if application.seeker
-    }
-    queue_mails(
-        [
-            build_safety_mail(
-                user=seeker,
-                key_prefix="takedown_warning",
-                address=application.listing_snapshot.address,
-            )
-            for seeker, application in latest_by_seeker.items()
-        ]
-    )
-    store_notifications(
-        [
+    # The warning replaces the mail about the decline, and an invitation that is not yet sent.
+    cancel_queued_mails(applications=applications)
+    rows = applications.select_related("seeker", "listing", "listing_snapshot").order_by("pk")
+    latest_applications = {(row.seeker, row.listing_id): row for row in rows if row.seeker}
+    mails, notifications = [], []
+    for (seeker, _), application in latest_applications.items():
+        address = application.listing_snapshot.address
+        mails.append(build_safety_mail(user=seeker, key_prefix="takedown_warning", address=address))
+        notifications.append(
             Notification(
-                user_id=seeker.pk,
-                kind=NotificationKind.TAKEDOWN_WARNING,
-                application_id=application.pk,
+                user=seeker, kind=NotificationKind.TAKEDOWN_WARNING, application=application
             )
-            for seeker, application in latest_by_seeker.items()
-        ]
-    )
-    for application in latest_by_seeker.values():
+        )
         publish_status_event(application)
+    queue_mails(mails)
+    store_notifications(notifications)

@@ -1,5 +1,3 @@
-from bleibe.applications.tests.factories import LETTER
-
 REASON = "Sie haben Geld vor der Besichtigung verlangt."
 
 
@@ -12,22 +10,8 @@ def post_decision(client, report, action, reason=REASON):
     return client.post(f"/moderation/reports/{report.pk}/{action}", {"reason": reason})
 
 
-def post_application(client, listing):
-    body = {"letterDe": LETTER, "letterSource": "manual", "sharedDocIds": []}
-    return client.post("/applications", {"listingId": str(listing.pk), **body})
-
-
-def post_message(client, application):
-    body = {"clientId": "client-id-1", "text": "Guten Tag"}
-    return client.post(f"/applications/{application.pk}/messages", body)
-
-
 def list_queue(client):
     return client.get("/moderation/reports").json()["results"]
-
-
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
 
 
 def list_mail_subjects(user):

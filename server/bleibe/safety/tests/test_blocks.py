@@ -1,9 +1,10 @@
 import pytest
 
 from bleibe.applications.tests.factories import ApplicationFactory
+from bleibe.applications.tests.requests import post_application
 from bleibe.core.tests.responses import get_refusal
 from bleibe.listings.tests.factories import ListingFactory
-from bleibe.safety.tests.requests import post_application, post_message
+from bleibe.replies.tests.requests import post_message
 
 UNAVAILABLE = (403, "contact_unavailable")
 

@@ -3,17 +3,12 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from bleibe.applications.tests.factories import LETTER
+from bleibe.core.tests.responses import get_refusal
 from bleibe.listings.models import Listing
 from bleibe.listings.tests.factories import ListingFactory
 from bleibe.replies.tests.factories import MessageFactory
 from bleibe.safety.tests.factories import ReportFactory
-from bleibe.safety.tests.requests import (
-    get_refusal,
-    list_mail_subjects,
-    list_queue,
-    post_decision,
-    post_report,
-)
+from bleibe.safety.tests.requests import list_mail_subjects, list_queue, post_decision, post_report
 
 pytestmark = pytest.mark.django_db
 

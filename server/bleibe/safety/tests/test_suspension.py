@@ -4,18 +4,13 @@ import pytest
 from django.core.management import CommandError, call_command
 
 from bleibe.applications.tests.factories import ApplicationFactory
+from bleibe.applications.tests.requests import post_application
 from bleibe.core.tests.responses import get_refusal
 from bleibe.listings.tests.factories import ListingFactory
 from bleibe.profiles.tests.factories import SeekerFactory
+from bleibe.replies.tests.requests import post_message
 from bleibe.safety.tests.factories import ReportFactory
-from bleibe.safety.tests.requests import (
-    REASON,
-    list_mail_subjects,
-    post_application,
-    post_decision,
-    post_message,
-    post_report,
-)
+from bleibe.safety.tests.requests import REASON, list_mail_subjects, post_decision, post_report
 
 SUSPENDED = (403, "account_suspended")
 
