@@ -7,7 +7,7 @@ import { toIsoDate } from '../../src/utils/dates';
 import { sendApplication } from '../steps/apply';
 import { fillField, findButton, pickDateValue, pressButton, pressTab } from '../steps/controls';
 import { fillListingForm } from '../steps/lister';
-import { callServer, renderRealApp } from './realApp';
+import { realServer, renderRealApp } from './realApp';
 
 const NEXT_WEEK = toIsoDate(addDays(new Date(), 7));
 
@@ -16,7 +16,7 @@ async function signInByCode(email) {
   await fillField('Email address', email);
   await pressButton('Send code');
   await screen.findByLabelText('Six-digit code');
-  await fillField('Six-digit code', await callServer((server) => server.readSignInCode(email)));
+  await fillField('Six-digit code', await realServer.readSignInCode(email));
 }
 
 async function searchBerlin() {
@@ -45,37 +45,26 @@ async function completeProfile() {
   await pressButton('Back to the listing');
 }
 
-function createApiClient(email) {
-  return callServer((server) => server.signIn(email));
-}
-
 function submitListing(lister, { coldRent }) {
-  return callServer((server) =>
-    server.submitListing(lister, { coldRent, availableFrom: NEXT_WEEK }),
-  );
+  return realServer.submitListing(lister, { coldRent, availableFrom: NEXT_WEEK });
 }
 
-function approveListing(listing) {
-  return callServer(async (server) =>
-    server.approveListing(await server.signIn(logins.moderator), listing),
-  );
+async function approveListing(listing) {
+  await realServer.approveListing(await realServer.signIn(logins.moderator), listing);
 }
 
-function applyAsPlusSeeker(listingId) {
-  return callServer(async (server) => {
-    const seeker = await server.signIn(logins.plusSeeker);
-    const { id } = await seeker.post('/applications', {
-      listingId,
-      letterDe: 'Guten Tag, ich möchte die Wohnung gern besichtigen.',
-      letterSource: 'manual',
-      sharedDocIds: [],
-    });
-    return { seeker, applicationId: id };
+async function applyToListing(seeker, listingId) {
+  const { id } = await seeker.post('/applications', {
+    listingId,
+    letterDe: 'Guten Tag, ich möchte die Wohnung gern besichtigen.',
+    letterSource: 'manual',
+    sharedDocIds: [],
   });
+  return id;
 }
 
 test('a new seeker signs in, applies in German, and sees the invitation arrive', async () => {
-  const lister = await createApiClient('journey-1@bleibe.example');
+  const lister = await realServer.signIn('journey-1@bleibe.example');
   const listing = await submitListing(lister, { coldRent: 887.13 });
   await approveListing(listing);
   await renderRealApp();
@@ -94,9 +83,10 @@ test('a new seeker signs in, applies in German, and sees the invitation arrive',
   await pressTab(/^Applications/);
   await findButton(/€1,097\.13.*Sent/);
 
-  const application = await callServer(async () => {
-    const [{ id }] = (await lister.get(`/listings/${listing.id}/applications`)).results;
-    return lister.patch(`/applications/${id}`, { status: 'invited', listerNote: 'Bis Freitag!' });
+  const [{ id }] = (await lister.get(`/listings/${listing.id}/applications`)).results;
+  const application = await lister.patch(`/applications/${id}`, {
+    status: 'invited',
+    listerNote: 'Bis Freitag!',
   });
 
   expect(await findButton(/€1,097\.13.*Invited/)).toBeOnTheScreen();
@@ -110,13 +100,12 @@ test('a lister posts, sees the approval and an application arrive, invites and a
   await fillListingForm({ availableFrom: NEXT_WEEK });
   await pressButton('Submit for review');
   await findButton(/In review/);
-  const listing = await callServer(async () => {
-    const [{ id }] = (await lister.get('/account/listings')).results;
-    return lister.get(`/listings/${id}`);
-  });
+  const [{ id }] = (await lister.get('/account/listings')).results;
+  const listing = await lister.get(`/listings/${id}`);
   await approveListing(listing);
   await findButton(/Published/);
-  const { seeker, applicationId } = await applyAsPlusSeeker(listing.id);
+  const seeker = await realServer.signIn(logins.plusSeeker);
+  const applicationId = await applyToListing(seeker, listing.id);
 
   await pressButton(/1 application/);
   await pressButton(/Priority/);
@@ -129,12 +118,12 @@ test('a lister posts, sees the approval and an application arrive, invites and a
   await pressButton('Yes, accept');
   await screen.findByText('Close this listing?');
 
-  const { timeline } = await callServer(() => seeker.get(`/applications/${applicationId}`));
+  const { timeline } = await seeker.get(`/applications/${applicationId}`);
   expect(timeline.map(({ status }) => status)).toEqual(['sent', 'viewed', 'invited', 'accepted']);
 });
 
 test('a moderator approves one listing and rejects another with a reason', async () => {
-  const lister = await createApiClient('journey-3@bleibe.example');
+  const lister = await realServer.signIn('journey-3@bleibe.example');
   await submitListing(lister, { coldRent: 901.11 });
   await submitListing(lister, { coldRent: 902.22 });
   await renderRealApp(logins.moderator);
@@ -149,7 +138,7 @@ test('a moderator approves one listing and rejects another with a reason', async
   await pressButton('Reject listing');
   await screen.findByText('Rejected. The lister gets your reason.');
 
-  const { results } = await callServer(() => lister.get('/account/listings'));
+  const { results } = await lister.get('/account/listings');
   expect(results).toMatchObject([
     { state: 'rejected', rejectReason: 'The photos do not show the home that is described.' },
     { state: 'published' },

@@ -2,7 +2,7 @@ import { openAsBlob } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 
 import { createFakeServices, createPickedFile } from '../fakeServices';
 import { renderApp } from '../renderApp';
@@ -10,7 +10,7 @@ import { renderApp } from '../renderApp';
 // The query cache is written at most once a second.
 const STORAGE_DELAY_MS = 1100;
 
-const { realServer } = globalThis;
+export const { realServer } = globalThis;
 
 configure({ asyncUtilTimeout: 30_000 });
 jest.setTimeout(300_000);
@@ -23,18 +23,15 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
-// The server answers in real time, and checks dates against the real clock.
 beforeEach(() => {
+  // The server answers in real time, and checks dates against the real clock.
   jest.useRealTimers();
+  // Its replies and events arrive at any moment, so React schedules them as it does on a phone.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
 // Testing Library's `afterEach` unmounts the app; its last write must not land in the next test.
-afterEach(() => act(() => sleep(STORAGE_DELAY_MS)));
-
-/** Runs requests beside the app, and returns their result. The app renders their events. */
-export function callServer(sendRequests) {
-  return act(() => sendRequests(realServer));
-}
+afterEach(() => sleep(STORAGE_DELAY_MS));
 
 /** Renders the app on the real server, signed in if `email` is given. Pickers return a JPEG. */
 export async function renderRealApp(email) {
