@@ -20,6 +20,7 @@ import { PROFILE_STEPS, SECTION_ROUTES } from '../features/profile/profileSteps'
 import { RefusedEditNotice } from '../features/profile/RefusedEditNotice';
 import { useEditedProfile } from '../features/profile/useEditedProfile';
 import { AccountSection } from '../features/settings/AccountSection';
+import { DeleteAccountButton } from '../features/settings/DeleteAccountButton';
 import { useDisclosure } from '../hooks/useDisclosure';
 import { SafetySection } from '../features/safety/SafetySection';
 import { SuspensionNotice } from '../features/safety/SuspensionNotice';
@@ -87,8 +88,13 @@ export function ProfileScreen({ navigation, route }) {
         <QueryView query={query} skeleton={<ProfileSkeleton />}>
           {renderProfile}
         </QueryView>
-        {!isOverListing && <SafetySection />}
-        {!isOverListing && <AccountSection />}
+        {!isOverListing && (
+          <>
+            <AccountSection />
+            <SafetySection />
+            <DeleteAccountButton />
+          </>
+        )}
       </ScrollContent>
       {isOverListing && profile && (
         <NextStepFooter

@@ -16,7 +16,6 @@ export function ApplicationCard({ application, footer }) {
   return (
     <ListingSummaryRow
       listing={listing}
-      variant={hasUnseenStatusChange ? 'highlighted' : 'outlined'}
       onPress={() => navigation.navigate('ApplicationDetail', { applicationId: id })}
       badge={
         <>

@@ -5,7 +5,6 @@ import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Section } from '../../components/Section';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAccount } from '../account/accountQueries';
-import { DeleteAccountButton } from './DeleteAccountButton';
 import { LanguageRow } from './LanguageRow';
 import { SignOutRow } from './SignOutRow';
 
@@ -37,7 +36,6 @@ export function AccountSection() {
         />
         <SignOutRow email={account?.email} />
       </MenuGroup>
-      {account && <DeleteAccountButton userId={account.id} />}
     </Section>
   );
 }

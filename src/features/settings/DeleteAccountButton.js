@@ -5,13 +5,16 @@ import { Notice } from '../../components/feedback/Notice';
 import { ConfirmDialog } from '../../components/modal/ConfirmDialog';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAccount } from '../account/accountQueries';
 import { useDeleteAccount } from '../session/sessionMutations';
 
-export function DeleteAccountButton({ userId }) {
+export function DeleteAccountButton() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const dialog = useDisclosure();
   const deletion = useDeleteAccount();
+  const { data: account } = useAccount();
+  if (!account) return null;
   return (
     <>
       <Button
@@ -29,7 +32,7 @@ export function DeleteAccountButton({ userId }) {
         isDestructive
         isBusy={deletion.isPending}
         error={deletion.error}
-        onConfirm={() => deletion.mutate(userId)}
+        onConfirm={() => deletion.mutate(account.id)}
         onClose={dialog.close}
       >
         <Notice tone="warning" message={t('settings.subscriptionNote')} />
