@@ -13,15 +13,18 @@ async function openInbox({ openApp, t }, beforeLoad) {
   return page;
 }
 
-async function openNewApplicant(context) {
-  const { t } = context;
-  const page = await openInbox(context);
+async function openFirstNewRow(page, t) {
   await page.getByText(t('inbox.priority')).first().waitFor();
   await page
     .getByRole('button', { name: t('inbox.status.sent') })
     .first()
     .click();
   await page.getByRole('heading', { name: t('inbox.letter') }).waitFor();
+}
+
+async function openNewApplicant(context) {
+  const page = await openInbox(context);
+  await openFirstNewRow(page, context.t);
   return page;
 }
 
@@ -59,6 +62,12 @@ export async function applicantLoading(context) {
 export async function applicantFilled(context) {
   const { capture, t } = context;
   const page = await openNewApplicant(context);
+  await pressButton(page, t('inbox.reply.invited.open'));
+  await page.getByLabel(t('inbox.reply.note')).fill('Bitte bei Schneider klingeln.');
+  await pressButton(page, t('inbox.reply.invited.send'));
+  await page.getByLabel(t('inbox.reply.note')).waitFor({ state: 'hidden' });
+  await pressButton(page, t('common.back'));
+  await openFirstNewRow(page, t);
   await capture(page, 'profile');
   await pressButton(page, t('inbox.reply.invited.open'));
   await capture(page, 'invitation');

@@ -21,6 +21,23 @@ async function findInbox(listerApi) {
   return { applicationCount, applicant: applications[0].applicant };
 }
 
+async function openBlocks({ openApp, t }, beforeLoad) {
+  const page = await openApp({ email: logins.lister, beforeLoad });
+  await openTab(page, t, 'Profile');
+  await pressButton(page, t('blocks.title'));
+  return page;
+}
+
+export async function blockError({ openApp, capture, t }) {
+  const page = await openBlocks({ openApp, t }, (newPage) => failRequests(newPage, '/blocks'));
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await capture(page);
+}
+
+export async function blockLoading({ openApp, capture, t }) {
+  await capture(await openBlocks({ openApp, t }, (newPage) => holdRequests(newPage, '/blocks')));
+}
+
 export async function blockFilled({ openApp, capture, t, signIn }) {
   const { applicant, applicationCount } = await findInbox(await signIn(logins.lister));
   const page = await openApp({ email: logins.lister });
@@ -38,9 +55,7 @@ export async function blockFilled({ openApp, capture, t, signIn }) {
   await page.getByText(t('blocks.confirmMessage')).waitFor({ state: 'hidden' });
   await capture(page, 'blocked');
 
-  const profilePage = await openApp({ email: logins.lister });
-  await openTab(profilePage, t, 'Profile');
-  await pressButton(profilePage, t('blocks.title'));
+  const profilePage = await openBlocks({ openApp, t });
   await profilePage.getByText(applicant.displayName).waitFor();
   await capture(profilePage, 'list');
   await pressButton(profilePage, t('blocks.unblockName', { name: applicant.displayName }));

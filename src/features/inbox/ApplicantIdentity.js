@@ -9,6 +9,7 @@ import { STATUS_APPEARANCES } from '../applications/statusAppearances';
 
 // In a narrower window the badges go below the name, which would otherwise break inside a word.
 const MIN_BADGE_COLUMN_WINDOW_WIDTH = 360;
+const NO_BREAK_SPACE = '\u00a0';
 
 function getInitials(displayName) {
   const words = displayName.split(' ');
@@ -50,13 +51,14 @@ export function ApplicantIdentity({ application, leading }) {
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_BADGE_COLUMN_WINDOW_WIDTH;
   const { applicant, createdAt } = application;
+  const sendingDay = formatRelativeDay(createdAt).replaceAll(' ', NO_BREAK_SPACE);
   return (
     <View className="flex-row items-center gap-gap">
       {leading ?? <Avatar applicant={applicant} />}
       <View className="flex-1">
         <Text variant="label">{applicant?.displayName ?? t('inbox.deletedAccount')}</Text>
         <Text color="muted-strong" numberOfLines={2}>
-          {joinParts([applicant?.occupation, formatRelativeDay(createdAt)])}
+          {joinParts([applicant?.occupation, sendingDay])}
         </Text>
         {isNarrow && <Badges application={application} className="flex-row flex-wrap gap-1 pt-1" />}
       </View>

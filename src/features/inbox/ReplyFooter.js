@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/feedback/Notice';
@@ -13,6 +14,7 @@ import { CloseListingDialog } from '../ownListings/CloseListingDialog';
 import { useProposeViewing } from '../replies/viewingMutations';
 import { useUpdateReceivedApplication } from './inboxMutations';
 import { INBOX_QUERY_KEY } from './inboxQueries';
+import { LastInvitationButton, storeLastInvitation } from './LastInvitationButton';
 import { ReplySheet } from './ReplySheet';
 
 const STATUS_BY_ACTION = { decline: 'declined', accept: 'accepted', invite: 'invited' };
@@ -51,6 +53,7 @@ function ReplyButtons({ statuses, isContactUnavailable, onReply }) {
 export function ReplyFooter({ application }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const { id, listingId, status, applicant, allowedActions, blockId } = application;
   const isOnline = useIsOnline();
   const { data: listing } = useListing(listingId);
@@ -74,6 +77,9 @@ export function ReplyFooter({ application }) {
   async function sendReply({ listerNote, date, time }) {
     if (date) await proposal.mutateAsync({ date, time, listerNote });
     else await update.mutateAsync({ status: replyStatus, listerNote });
+    if (replyStatus === 'invited' && (date || listerNote)) {
+      dispatch(storeLastInvitation(listingId, { date, time, listerNote }));
+    }
     sheet.close();
     showToast({ message: t('inbox.reply.sent') });
   }
@@ -110,7 +116,9 @@ export function ReplyFooter({ application }) {
         onSend={sendReply}
         onClose={sheet.close}
         onHidden={handleSheetHidden}
-      />
+      >
+        {replyStatus === 'invited' && <LastInvitationButton listingId={listingId} />}
+      </ReplySheet>
       <CloseListingDialog
         listingId={listingId}
         cancelLabel={t('inbox.keepListingOpen')}

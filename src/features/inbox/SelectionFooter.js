@@ -19,13 +19,14 @@ function RecipientNames({ applications }) {
   const { t } = useTranslation();
   const { joinParts } = useFormatters();
   const invitedApplications = applications.filter(isInvited);
+  const otherApplications = applications.filter((application) => !isInvited(application));
   const joinNames = (rows) =>
     joinParts(rows.map(({ applicant }) => applicant?.displayName ?? t('inbox.deletedAccount')));
   return (
     <>
-      <Text weight="medium" numberOfLines={3}>
-        {joinNames(applications)}
-      </Text>
+      {otherApplications.length > 0 && (
+        <Text numberOfLines={3}>{joinNames(otherApplications)}</Text>
+      )}
       {invitedApplications.length > 0 && (
         <Notice
           tone="warning"

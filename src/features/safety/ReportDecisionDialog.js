@@ -10,11 +10,13 @@ import { useDecideReport } from './reportMutations';
 export function ReportDecisionDialog({ report, action, isVisible, onClose }) {
   const { t } = useTranslation();
   const decision = useDecideReport({ reportId: report.id, action });
+  const subjectLine =
+    report.reportedUserName && t('reports.about', { name: report.reportedUserName });
   const dialogProps = {
     isVisible,
     onClose,
     title: t(`reports.decisions.${action}.title`),
-    message: t(`reports.decisions.${action}.message`),
+    message: [subjectLine, t(`reports.decisions.${action}.message`)].filter(Boolean).join('\n\n'),
     confirmLabel: t(`reports.decisions.${action}.button`),
   };
   const mutateOptions = {
