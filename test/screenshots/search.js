@@ -74,6 +74,14 @@ export async function nearMe({ openApp, capture, t }) {
   await capture(page, 'preview');
 }
 
+export async function scrolled({ openApp, capture, t }) {
+  const page = await openResults({ openApp, t });
+  await page.getByText(t('listings.warm'), { exact: true }).nth(2).scrollIntoViewIfNeeded();
+  await getButton(page, t('search.map')).click();
+  await getButton(page, t('search.list')).click();
+  await capture(page, 'after-map');
+}
+
 export async function sheets({ openApp, capture, t }) {
   const page = await openResults({ openApp, t });
   await getButton(page, t('alerts.save')).click();

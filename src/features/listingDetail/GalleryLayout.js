@@ -70,7 +70,7 @@ export function GalleryLayout({ listing, action, footer, onRefresh, children }) 
         <View className="flex-row items-center gap-1 px-gap" style={styles.controls}>
           <BackButton variant="floating" />
           <Animated.View aria-hidden style={{ flex: 1, opacity, pointerEvents: 'none' }}>
-            <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+            <Text weight="medium" numberOfLines={1} adjustsFontSizeToFit>
               {formatHomeType(listing)}
             </Text>
             <Text variant="caption" color="muted" numberOfLines={1}>
