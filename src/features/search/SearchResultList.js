@@ -78,7 +78,7 @@ export function SearchResultList({ search, header, action, onOpenListing }) {
       header={
         <>
           {header}
-          <View className="flex-row items-center gap-2 px-gutter pt-1">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 px-gutter pt-1">
             <View className="min-h-touch grow justify-center">
               <ResultCount query={query} />
               <SortButton search={search} />
