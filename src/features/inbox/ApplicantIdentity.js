@@ -5,11 +5,11 @@ import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { STATUS_APPEARANCES } from '../applications/statusAppearances';
 
 // In a narrower window the badges go below the name, which would otherwise break inside a word.
 const MIN_BADGE_COLUMN_WINDOW_WIDTH = 360;
-const NO_BREAK_SPACE = '\u00a0';
 
 function getInitials(displayName) {
   const words = displayName.split(' ');
@@ -51,7 +51,7 @@ export function ApplicantIdentity({ application, leading }) {
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_BADGE_COLUMN_WINDOW_WIDTH;
   const { applicant, createdAt } = application;
-  const sendingDay = formatRelativeDay(createdAt).replaceAll(' ', NO_BREAK_SPACE);
+  const sendingDay = preventLineBreaks(formatRelativeDay(createdAt));
   return (
     <View className="flex-row items-center gap-gap">
       {leading ?? <Avatar applicant={applicant} />}

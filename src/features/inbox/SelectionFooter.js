@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useFormatters } from '../../i18n/useFormatters';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { useDeclineApplications } from './inboxMutations';
 import { ReplySheet } from './ReplySheet';
 import { isInvited } from './useDeclineSelection';
@@ -20,8 +21,8 @@ function RecipientNames({ applications }) {
   const { joinParts } = useFormatters();
   const invitedApplications = applications.filter(isInvited);
   const otherApplications = applications.filter((application) => !isInvited(application));
-  const joinNames = (rows) =>
-    joinParts(rows.map(({ applicant }) => applicant?.displayName ?? t('inbox.deletedAccount')));
+  const getName = ({ applicant }) => applicant?.displayName ?? t('inbox.deletedAccount');
+  const joinNames = (rows) => joinParts(rows.map(getName).map(preventLineBreaks));
   return (
     <>
       {otherApplications.length > 0 && (
