@@ -1,5 +1,5 @@
 import { openTab, pressButton } from '../browser/support/controls.js';
-import { failRequests, logins, restoreRequests } from '../browser/support/index.js';
+import { failRequests, logins, restoreRequests, setOffline } from '../browser/support/index.js';
 
 async function openPaywall({ openApp, t }, email) {
   const page = await openApp({ email });
@@ -18,6 +18,13 @@ export async function offersFilled(context) {
   const page = await openPaywall(context, logins.seeker);
   await page.getByText(context.t('billing.terms')).waitFor();
   await context.capture(page, 'offers');
+}
+
+export async function offline(context) {
+  const page = await openPaywall(context, logins.seeker);
+  await setOffline(page);
+  await page.getByText(context.t('billing.offline')).waitFor();
+  await context.capture(page);
 }
 
 export async function purchaseStates(context) {

@@ -27,14 +27,17 @@ export function ScreenHeader({ title, actions, isTab = false, hasOfflineBanner =
   return (
     <View className="bg-surface" style={{ paddingTop: insets.top }}>
       <View
-        className={clsx('min-h-14 flex-row items-center gap-1', isTab ? 'px-gutter' : 'px-1.5')}
+        className={clsx(
+          'min-h-14 flex-row items-center gap-1',
+          isTab ? 'flex-wrap px-gutter py-1.5' : 'px-1.5',
+        )}
       >
         {!isTab && <BackButton />}
         <Text
           role="heading"
           variant={isTab ? 'title' : 'heading'}
           numberOfLines={2}
-          className="flex-1"
+          className={isTab ? 'grow' : 'flex-1'}
         >
           {title}
         </Text>

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useFormatters } from '../../i18n/useFormatters';
 import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { STATUS_APPEARANCES } from '../applications/statusAppearances';
-
-// In a narrower window the badges go below the name, which would otherwise break inside a word.
-const MIN_BADGE_COLUMN_WINDOW_WIDTH = 360;
 
 function getInitials(displayName) {
   const words = displayName.split(' ');
@@ -48,8 +46,7 @@ function Badges({ application: { priority, status }, className }) {
 export function ApplicantIdentity({ application, leading }) {
   const { t } = useTranslation();
   const { formatRelativeDay, joinParts } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_BADGE_COLUMN_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   const { applicant, createdAt } = application;
   const sendingDay = preventLineBreaks(formatRelativeDay(createdAt));
   return (

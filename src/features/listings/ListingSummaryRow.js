@@ -1,19 +1,25 @@
+import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Photo } from '../../components/Photo';
 import { Text } from '../../components/Text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useListingTexts } from './useListingTexts';
 
 function ListingSummary({ listing, fallbackTitle, badge }) {
   const { joinParts } = useFormatters();
   const { formatTitle, formatLocation, formatWarmRent } = useListingTexts();
+  const isNarrow = useIsNarrow();
   const hasDetails = Boolean(listing?.city || listing?.warmRent);
   return (
     <>
-      <Photo photo={listing?.coverPhoto} className="size-[72px] rounded-control" />
+      <Photo
+        photo={listing?.coverPhoto}
+        className={clsx('rounded-control', isNarrow ? 'size-14' : 'size-[72px]')}
+      />
       <View className="flex-1 gap-0.5">
         <Text variant="label">{listing ? formatTitle(listing) : fallbackTitle}</Text>
         {hasDetails && (

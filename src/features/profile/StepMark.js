@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-
-// Below this width, the label would leave too little room for a long word in the row's title.
-const MIN_LABEL_WINDOW_WIDTH = 380;
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 const ICONS = {
   done: { name: 'check-circle', color: 'success-mark' },
@@ -20,9 +18,9 @@ const ICONS = {
  */
 export function StepMark({ status }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   if (status !== 'missing') return <Icon size="large" {...ICONS[status]} />;
-  if (width / fontScale < MIN_LABEL_WINDOW_WIDTH) {
+  if (isNarrow) {
     return (
       <View aria-label={t('profile.add')} className="rounded-full bg-action p-1">
         <Icon name="plus" color="surface" />

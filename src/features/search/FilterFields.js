@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { ChoiceField } from '../../components/form/ChoiceField';
@@ -8,6 +8,7 @@ import { FieldFrame } from '../../components/form/FieldFrame';
 import { useFormField, useFormValue } from '../../components/form/FormProvider';
 import { SwitchField } from '../../components/form/SwitchField';
 import { NumberField } from '../../components/form/TextField';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { COUNTRIES, CURRENCY_SYMBOLS, getCurrency } from '../../constants/countries';
 import { useFormatters } from '../../i18n/useFormatters';
 import { HOME_TYPE_ICONS, HOME_TYPES } from '../listings/homeTypes';
@@ -15,8 +16,6 @@ import { HOME_TYPE_ICONS, HOME_TYPES } from '../listings/homeTypes';
 const COUNTRY_OPTIONS = [null, ...COUNTRIES];
 const RADIUS_OPTIONS_KM = [2, 5, 10, 25, 50];
 const MIN_ROOM_OPTIONS = [1, 2, 3, 4];
-// At this screen width and the default text size, the longest label just fits half a row.
-const MIN_TWO_COLUMN_WIDTH = 350;
 
 // Chips wrap; four country names do not fit one segmented row in every language.
 function CountryField() {
@@ -108,8 +107,8 @@ function AreaField({ className }) {
 
 /** Side by side, a wrapped label would push its input below the other one. */
 function RentAndAreaFields() {
-  const { width, fontScale } = useWindowDimensions();
-  const className = width / fontScale < MIN_TWO_COLUMN_WIDTH ? 'w-full' : 'flex-1';
+  const isNarrow = useIsNarrow();
+  const className = isNarrow ? 'w-full' : 'flex-1';
   return (
     <View className="flex-row flex-wrap gap-gap">
       <RentField className={className} />
