@@ -5157,6 +5157,8 @@ components:
           type: boolean
         revision:
           type: integer
+        street:
+          type: string
         submittedAt:
           type: string
           format: date-time
@@ -5192,6 +5194,7 @@ components:
       - registrationPossible
       - revision
       - rooms
+      - street
       - submittedAt
       - type
       - utilities

@@ -23,6 +23,7 @@ class ReviewItemSerializer(ListingCardSerializer):
     """A pending listing in the review queue."""
 
     revision = serializers.IntegerField(source="listing.revision")
+    street = serializers.CharField(source="listing.street")
     submittedAt = serializers.DateTimeField(source="listing.submitted_at")
     ownerName = serializers.CharField(source="owner_name", allow_null=True)
     isEdit = serializers.BooleanField(source="is_edit", help_text="It was published before.")

@@ -143,3 +143,11 @@ def test_owner_gets_the_new_state_as_an_event(
         {"type": "notification.new", "kind": "review_decision"},
         {"type": "listing.state", "id": str(listing.pk), "state": "published"},
     ]
+
+
+def test_queue_row_has_the_street(moderator_client):
+    ListingFactory(pending=True, street="Donaustraße 12")
+
+    page = moderator_client.get(QUEUE_URL).json()
+
+    assert page["results"][0]["street"] == "Donaustraße 12"
