@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { showToast } from '../../components/feedback/Toast';
@@ -9,6 +10,7 @@ import { useActionAfterClose } from '../../hooks/useActionAfterClose';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { colors } from '../../styles/tokens';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { useListingTexts } from '../listings/useListingTexts';
 import { CloseListingDialog } from './CloseListingDialog';
@@ -41,18 +43,28 @@ export function OwnListingActions({ listing, isVisible, onClose }) {
       showToast({ message, isError: true });
       if (isIncomplete) openForm();
     }
+    onClose();
   }
 
   const actions = {
-    edit: { icon: 'pencil-outline', title: t('common.edit'), run: openForm },
+    edit: { icon: 'pencil-outline', title: t('common.edit'), onPress: () => closeAndRun(openForm) },
     submit: {
       icon: 'send-outline',
       title: t('ownListings.submit'),
       // Submitting the server's version would leave out the unsaved input.
-      run: hasUnsavedInput ? openForm : submitForReview,
+      onPress: hasUnsavedInput ? () => closeAndRun(openForm) : submitForReview,
+      trailing: submitListing.isPending ? <ActivityIndicator color={colors.action} /> : undefined,
     },
-    close: { icon: 'archive-outline', title: t('ownListings.close'), run: closeDialog.open },
-    delete: { icon: 'trash-can-outline', title: t('common.delete'), run: deleteDialog.open },
+    close: {
+      icon: 'archive-outline',
+      title: t('ownListings.close'),
+      onPress: () => closeAndRun(closeDialog.open),
+    },
+    delete: {
+      icon: 'trash-can-outline',
+      title: t('common.delete'),
+      onPress: () => closeAndRun(deleteDialog.open),
+    },
   };
 
   return (
@@ -70,11 +82,9 @@ export function OwnListingActions({ listing, isVisible, onClose }) {
             {listing.allowedActions.map((name) => (
               <MenuRow
                 key={name}
-                icon={actions[name].icon}
-                title={actions[name].title}
+                {...actions[name]}
                 tone={['close', 'delete'].includes(name) ? 'danger' : 'brand'}
-                isDisabled={!isOnline && name !== 'edit'}
-                onPress={() => closeAndRun(actions[name].run)}
+                isDisabled={submitListing.isPending || (!isOnline && name !== 'edit')}
               />
             ))}
           </MenuGroup>
