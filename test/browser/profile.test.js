@@ -40,7 +40,7 @@ test('downloads a private JPEG to view it', async () => {
 
   await pressButton(page, /JPEG/);
 
-  const image = page.locator('img[src^="blob:"]');
+  const image = page.getByRole('dialog').locator('img[src^="blob:"]');
   assert.ok(await image.evaluate((element) => element.decode().then(() => element.naturalWidth)));
 });
 
