@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
+import { DirectionView } from './Direction';
 import { Text } from './Text';
 
 const MAX_SHOWN_COUNT = 99;
@@ -16,9 +17,12 @@ export function CountBadge({ count, className }) {
         className,
       )}
     >
-      <Text variant="tab" color="surface" maxFontSizeMultiplier={1}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
-      </Text>
+      {/* The taller line of right-to-left text would stretch the circle. */}
+      <DirectionView direction="ltr">
+        <Text variant="tab" color="surface" maxFontSizeMultiplier={1}>
+          {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        </Text>
+      </DirectionView>
     </View>
   );
 }

@@ -29,7 +29,7 @@ export function ScreenHeader({ title, actions, isTab = false, hasOfflineBanner =
       <View
         className={clsx(
           'min-h-14 flex-row items-center gap-1',
-          isTab ? 'flex-wrap px-gutter py-1.5' : 'px-1.5',
+          isTab ? 'flex-wrap content-center px-gutter py-1.5' : 'px-1.5',
         )}
       >
         {!isTab && <BackButton />}
