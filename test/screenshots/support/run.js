@@ -1,6 +1,7 @@
 // Usage: npm run screenshots -- [filter] [--language de,ar] [--width 320]
 // `filter` is a regular expression for "<file>/<scenario>".
 import { mkdir, readdir, rm } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -33,7 +34,7 @@ const { values: options, positionals } = parseArgs({
 });
 const filter = new RegExp(positionals[0] ?? '', 'i');
 const fileNames = (await readdir(SCENARIO_DIRECTORY)).filter((name) => name.endsWith('.js'));
-let scenarioCount = 0;
+const pendingRuns = [];
 
 for (const fileName of fileNames) {
   const groupName = path.basename(fileName, '.js');
@@ -43,16 +44,23 @@ for (const fileName of fileNames) {
     const scenarios = exportedScenarios.filter(
       ([name]) => name.endsWith(scenarioSuffix) && filter.test(`${groupName}/${name}`),
     );
-    if (scenarios.length > 0) {
-      const outputDirectory = path.join(OUTPUT_DIRECTORY, groupName, `${language}-${width}`);
-      await rm(outputDirectory, { recursive: true, force: true });
-      await mkdir(outputDirectory, { recursive: true });
-      await runScenarios({ scenarios, language, width, outputDirectory });
-      scenarioCount += scenarios.length;
-    }
+    const outputDirectory = path.join(OUTPUT_DIRECTORY, groupName, `${language}-${width}`);
+    if (scenarios.length > 0) pendingRuns.push({ scenarios, language, width, outputDirectory });
   }
 }
 
-if (scenarioCount === 0) {
+if (pendingRuns.length === 0) {
   throw new Error(`No scenario matches the filter ${filter}.`);
 }
+
+async function executePendingRuns() {
+  while (pendingRuns.length > 0) {
+    const run = pendingRuns.shift();
+    await rm(run.outputDirectory, { recursive: true, force: true });
+    await mkdir(run.outputDirectory, { recursive: true });
+    await runScenarios(run);
+  }
+}
+
+// Each run has a server and a browser of its own.
+await Promise.all(Array.from({ length: availableParallelism() }, executePendingRuns));
