@@ -6,7 +6,11 @@ import { Text } from './Text';
 /** @param {{ options: { value: unknown, label: string }[] }} props */
 export function SegmentedControl({ label, options, value, onChange }) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-control bg-input p-0.5">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-control bg-input p-0.5"
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
